@@ -1,0 +1,1 @@
+export const LUDO_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const NEARBY_ERROR_STATUSES = {} as const;

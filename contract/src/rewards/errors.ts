@@ -1,0 +1,1 @@
+export const REWARDS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const ROOM_MEDIA_ERROR_STATUSES = {} as const;

@@ -1,0 +1,6 @@
+export * from './commands';
+export * from './errors';
+export * from './events';
+export * from './routes';
+export * from './rules';
+export * from './schemas';

@@ -1,0 +1,1 @@
+export const SNAKE_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const STORIES_ERROR_STATUSES = {} as const;

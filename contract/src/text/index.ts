@@ -1,0 +1,3 @@
+export * from './buildSearchKey';
+export * from './normalizeIdentity';
+export * from './normalizeText';
