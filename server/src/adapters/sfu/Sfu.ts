@@ -1,0 +1,3 @@
+export interface Sfu {
+  close(): Promise<void>;
+}

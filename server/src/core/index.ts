@@ -1,0 +1,11 @@
+export type { Database } from '../database/schema';
+export { defineJob, enqueueJob } from '../jobs/jobQueue';
+export { getSessionChannel, getUserChannel } from '../realtime/Realtime';
+export type { Connection } from '../realtime/SocketRouter';
+export { AppError } from './AppError';
+export type { RandomSource, ServerContext } from './context';
+export type { FeatureHost } from './FeatureHost';
+export { runIdempotently } from './idempotency';
+export { createId, hashWithServerSecret } from './identifiers';
+export { buildPage, PAGE_QUERY_LIMIT } from './pagination';
+export { isVisibleTo } from './visibility';

@@ -1,0 +1,2 @@
+export { registerAuth } from './register';
+export { createSession, revokeSessions, revokeSessionsOfUser } from './sessionService';

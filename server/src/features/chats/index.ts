@@ -1,0 +1,1 @@
+export { registerChats } from './register';

@@ -1,0 +1,1 @@
+export { registerLudo } from './register';

@@ -1,0 +1,1 @@
+export { registerNearby } from './register';

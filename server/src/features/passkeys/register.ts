@@ -1,0 +1,3 @@
+import type { FeatureHost } from '../../core';
+
+export function registerPasskeys(_host: FeatureHost): void {}

@@ -1,0 +1,1 @@
+export { registerPosts } from './register';

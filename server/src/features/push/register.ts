@@ -1,0 +1,3 @@
+import type { FeatureHost } from '../../core';
+
+export function registerPush(_host: FeatureHost): void {}

@@ -1,0 +1,1 @@
+export { registerQuiz } from './register';

@@ -1,0 +1,1 @@
+export { registerRewards } from './register';

@@ -1,0 +1,1 @@
+export { registerRoomMedia } from './register';

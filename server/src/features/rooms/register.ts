@@ -1,0 +1,3 @@
+import type { FeatureHost } from '../../core';
+
+export function registerRooms(_host: FeatureHost): void {}

@@ -1,0 +1,1 @@
+export { registerSafety } from './register';

@@ -1,0 +1,3 @@
+import type { FeatureHost } from '../../core';
+
+export function registerSnake(_host: FeatureHost): void {}

@@ -1,0 +1,3 @@
+import type { FeatureHost } from '../../core';
+
+export function registerWatch(_host: FeatureHost): void {}
