@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAdapter } from '@socket.io/redis-adapter';
 import type { Redis } from 'ioredis';
 import { Server } from 'socket.io';
 
 import { MAX_SOCKET_PAYLOAD_BYTES, type EventDefinition } from '@diwan/contract';
+
+import { limitSendQueue } from './limitSendQueue';
 
 export function getUserChannel(userId: string): string {
   return `user:${userId}`;
@@ -14,6 +18,8 @@ export function getSessionChannel(sessionId: string): string {
 
 /** Sends events to channels, on whichever node their sockets are. A socket id is a channel too. */
 export class Realtime {
+  /** Identifies this API node until it exits. */
+  readonly nodeId = randomUUID();
   readonly io = new Server({
     transports: ['websocket'],
     serveClient: false,
@@ -24,6 +30,27 @@ export class Realtime {
 
   constructor(redis: { publisher: Redis; subscriber: Redis } | undefined) {
     if (redis) this.io.adapter(createAdapter(redis.publisher, redis.subscriber));
+    this.io.on('connection', limitSendQueue);
+  }
+
+  hasLocalSocket(socketId: string): boolean {
+    return this.io.sockets.sockets.has(socketId);
+  }
+
+  /** Takes effect at once for a socket of this node, and through Redis for any other. */
+  removeFromChannel(socketId: string, channel: string): void {
+    const localSocket = this.io.sockets.sockets.get(socketId);
+    if (localSocket) void localSocket.leave(channel);
+    else this.io.in(socketId).socketsLeave(channel);
+  }
+
+  closeChannel(channel: string): void {
+    this.io.in(channel).socketsLeave(channel);
+  }
+
+  /** Drops the transports of this node, which clients answer by reconnecting. */
+  dropLocalConnections(): void {
+    for (const socket of this.io.sockets.sockets.values()) socket.conn.close(true);
   }
 
   /** Call after the commit. The payload is sent as it is, so build it from allow-listed fields. */
