@@ -1,1 +1,3 @@
-export const ROOM_MEDIA_ERROR_STATUSES = {} as const;
+export const ROOM_MEDIA_ERROR_STATUSES = {
+  SFU_UNAVAILABLE: 503,
+} as const;
