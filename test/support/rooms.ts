@@ -145,3 +145,9 @@ export async function getRegionalRoom(member: TestMember, region: Region) {
   const { regionalRooms } = await member.call(roomRoutes.getDirectory);
   return regionalRooms.find(room => room.region === region)!;
 }
+
+/** Stores a block and announces it, as blocking a member does. */
+export async function createBlock(server: TestServer, blockerId: string, blockedId: string) {
+  await server.db.insertInto('blocks').values({ blockerId, blockedId }).execute();
+  await server.context.domainEvents.emit('blockChanged', { blockerId, blockedId, isBlocked: true });
+}

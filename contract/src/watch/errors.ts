@@ -1,1 +1,1 @@
-export const WATCH_ERROR_STATUSES = {} as const;
+export const WATCH_ERROR_STATUSES = { UNSUPPORTED_VIDEO_LINK: 400, NO_VIDEO: 409 } as const;

@@ -1,1 +1,4 @@
+export * from './commands';
 export * from './errors';
+export * from './sync';
+export * from './videoLinks';

@@ -14,6 +14,7 @@ import { findPresence, type Presence } from './repositories/participants';
 import { updateRoom } from './repositories/rooms';
 import { findRoomState, type RoomState } from './repositories/roomState';
 import type { RoomChange } from './RoomChange';
+import { runInOrder } from './runInOrder';
 
 interface ChangeScope {
   roomId: string;
@@ -92,19 +93,21 @@ export interface RoomCommand extends RoomChange {
 }
 
 /** `changeRoom` for a command, whose caller must be in the room on `connection`. */
-export async function runRoomCommand(
+export function runRoomCommand(
   context: ServerContext,
   roomId: string,
   connection: Connection,
   apply: (command: RoomCommand) => Promise<void>,
 ): Promise<void> {
-  // Checked before the lock too, so that outsiders cannot queue for it.
-  await getActor(context.db, roomId, connection);
-  const isLive = await changeRoom(context, { roomId }, async (change, state) => {
-    const actor = await getActor(change.transaction, roomId, connection);
-    await apply({ ...change, actor, state });
+  return runInOrder(connection, async () => {
+    // Checked before the lock too, so that outsiders cannot queue for it.
+    await getActor(context.db, roomId, connection);
+    const isLive = await changeRoom(context, { roomId }, async (change, state) => {
+      const actor = await getActor(change.transaction, roomId, connection);
+      await apply({ ...change, actor, state });
+    });
+    if (!isLive) throw createRoomEndedError(roomId);
   });
-  if (!isLive) throw createRoomEndedError(roomId);
 }
 
 function isInSharedState({ role, roomState, participant }: Presence): boolean {

@@ -31,6 +31,7 @@ import { joinRoom } from './joining';
 import { leaveRoom, previewLeave } from './leaving';
 import { enterRegionalRoom, exitRegionalRoom } from './regionalRooms';
 import { insertNode } from './repositories/nodes';
+import { runInOrder } from './runInOrder';
 import * as seats from './seats';
 
 const REACTION_BATCH_INTERVAL_MS = 250;
@@ -89,10 +90,10 @@ function registerStateCommands({ context, sockets }: FeatureHost): void {
 
 function registerParticipantCommands({ context, sockets }: FeatureHost): void {
   sockets.handle(roomCommands.join, (payload, connection) =>
-    joinRoom(context, { ...payload, connection }),
+    runInOrder(connection, () => joinRoom(context, { ...payload, connection })),
   );
   sockets.handle(roomCommands.leave, ({ roomId }, connection) =>
-    leaveRoom(context, roomId, connection),
+    runInOrder(connection, () => leaveRoom(context, roomId, connection)),
   );
   sockets.handle(roomCommands.previewLeave, ({ roomId }, connection) =>
     previewLeave(context, roomId, connection),
@@ -116,10 +117,10 @@ function registerParticipantCommands({ context, sockets }: FeatureHost): void {
     deleteMessage(context, payload, connection),
   );
   sockets.handle(regionalRoomCommands.enter, ({ roomId }, connection) =>
-    enterRegionalRoom(context, roomId, connection),
+    runInOrder(connection, () => enterRegionalRoom(context, roomId, connection)),
   );
   sockets.handle(regionalRoomCommands.exit, ({ roomId }, connection) =>
-    exitRegionalRoom(context, roomId, connection),
+    runInOrder(connection, () => exitRegionalRoom(context, roomId, connection)),
   );
   sockets.handle(directoryCommands.subscribe, (_payload, { socket }) =>
     socket.join(DIRECTORY_CHANNEL),

@@ -224,6 +224,18 @@ describe('microphone and camera', () => {
     expect(await findSeat(room, speaker)).toMatchObject({ speaker: { isForceMuted: true } });
   });
 
+  test('applies rapid microphone toggles in the order sent', async () => {
+    const { owner } = await createVoiceRoom(server);
+    const toggles = Array.from({ length: 20 }, (_unused, index) => index % 2 === 1);
+
+    await Promise.all(
+      toggles.map(isSelfMuted => owner.send(seatCommands.setSelfMuted, { isSelfMuted })),
+    );
+
+    const events = owner.socket.getEvents(roomEvents.seatUpdated);
+    expect(events.map(event => event.seats[0]?.speaker?.isSelfMuted)).toEqual(toggles);
+  });
+
   test('rejects a camera unless the room allows it', async () => {
     const { owner } = await createVoiceRoom(server);
 
