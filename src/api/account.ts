@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
+
+import { authRoutes, userRoutes, type SettingsChanges, type SignInResult } from '@diwan/contract';
+
+import {
+  getAccountStoragePrefix,
+  getSession,
+  saveAccount,
+  saveSession,
+  updatePreferences,
+} from '../store';
+import { callApi } from './httpClient';
+import { switchQueryCache } from './queryCache';
+
+const SIGN_OUT_TIMEOUT_MS = 4000;
+
+const cleanupHandlers = new Set<(userId: string) => Promise<void>>();
+
+export async function startSession({ token, account }: SignInResult): Promise<void> {
+  await switchQueryCache(account.id);
+  if (account.profile) await updatePreferences({ themeIndex: account.profile.theme });
+  await saveSession({ token, account });
+}
+
+export async function refreshAccount(): Promise<void> {
+  await saveAccount(await callApi(userRoutes.getAccount));
+}
+
+export async function updateAccountSettings(changes: SettingsChanges): Promise<void> {
+  await saveAccount(await callApi(userRoutes.updateSettings, { body: changes }));
+}
+
+/**
+ * Registers the removal of account data that lives outside AsyncStorage, such as keys and files.
+ * Returns the function that unregisters it.
+ */
+export function registerAccountCleanup(handler: (userId: string) => Promise<void>): () => void {
+  cleanupHandlers.add(handler);
+  return () => void cleanupHandlers.delete(handler);
+}
+
+/** For a confirmed sign-out and for account deletion. A revoked session keeps the device's data. */
+export async function clearAccountFromDevice(userId: string): Promise<void> {
+  // Ending the session unmounts the components that registered the handlers.
+  const handlers = [...cleanupHandlers];
+  await saveSession(null);
+  await switchQueryCache(null);
+  await Promise.all(handlers.map(handler => handler(userId)));
+
+  const storageKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    storageKeys.filter(key => key.startsWith(getAccountStoragePrefix(userId))),
+  );
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+/** Works offline too: the member may need to clear the device at once. */
+export async function signOut(): Promise<void> {
+  const session = getSession();
+  if (!session) return;
+  const revocation = callApi(authRoutes.signOut, {}, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(
+    () => undefined,
+  );
+  await clearAccountFromDevice(session.account.id);
+  await revocation;
+}

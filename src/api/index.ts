@@ -1,0 +1,27 @@
+export { randomUUID as createIdempotencyKey } from 'expo-crypto';
+
+export {
+  clearAccountFromDevice,
+  refreshAccount,
+  registerAccountCleanup,
+  signOut,
+  startSession,
+  updateAccountSettings,
+} from './account';
+export { ApiError, hasErrorCode } from './ApiError';
+export { configureApi } from './configureApi';
+export { callApi } from './httpClient';
+export { downloadMedia, getMediaSource, uploadMedia } from './media';
+export { refetchQueries, switchQueryCache, updateCachedQueries } from './queryCache';
+export {
+  isSocketConnected,
+  sendCommand,
+  subscribeToConnect,
+  subscribeToEvent,
+  useIsConnected,
+  useIsOffline,
+  useSocketEvent,
+} from './socketClient';
+export { useApiQuery } from './useApiQuery';
+export { subscribeToNetworkChange, useLiveConnection } from './useLiveConnection';
+export { usePagedQuery, type PagedQuery } from './usePagedQuery';

@@ -1,0 +1,3 @@
+export interface Files {
+  readBytes(uri: string): Promise<Uint8Array>;
+}

@@ -1,0 +1,5 @@
+export interface LayoutDirection {
+  /** Fixed until the app reloads. */
+  isRtl: boolean;
+  reloadWithDirection(isRtl: boolean): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { AdSlot } from '../adSlot';
+
+export function createAdSlot(): AdSlot {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AudioSession } from '../audioSession';
+
+export function createAudioSession(): AudioSession {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DatePicker } from '../datePicker';
+
+export function createDatePicker(): DatePicker {
+  return {};
+}

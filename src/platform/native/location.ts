@@ -1,0 +1,5 @@
+import type { DeviceLocation } from '../location';
+
+export function createDeviceLocation(): DeviceLocation {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VideoEmbed } from '../videoEmbed';
+
+export function createVideoEmbed(): VideoEmbed {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VoiceRecorder } from '../voiceRecorder';
+
+export function createVoiceRecorder(): VoiceRecorder {
+  return {};
+}

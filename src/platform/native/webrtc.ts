@@ -1,0 +1,5 @@
+import type { WebRtc } from '../webrtc';
+
+export function createWebRtc(): WebRtc {
+  return {};
+}
