@@ -1,0 +1,3 @@
+export interface ActivityRoutes {
+  Activity: undefined;
+}

@@ -1,0 +1,6 @@
+export interface AuthRoutes {
+  Welcome: undefined;
+  Email: undefined;
+  Code: { email: string };
+  ProfileSetup: undefined;
+}

@@ -1,0 +1,3 @@
+export { chatsFeature } from './feature';
+export { ChatsScreen } from './ChatsScreen';
+export { useUnreadChatCount } from './useUnreadChatCount';

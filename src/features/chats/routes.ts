@@ -1,0 +1,3 @@
+export interface ChatsRoutes {
+  Conversation: { userId: string };
+}

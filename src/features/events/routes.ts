@@ -1,0 +1,4 @@
+export interface EventsRoutes {
+  Events: undefined;
+  EventDetail: { eventId: string };
+}

@@ -1,0 +1,2 @@
+export { keysFeature } from './feature';
+export { addKeyPair, getOrCreatePublicKey } from './keyring';

@@ -1,0 +1,3 @@
+export interface KeysRoutes {
+  Backup: undefined;
+}

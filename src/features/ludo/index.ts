@@ -1,0 +1,1 @@
+export { ludoFeature } from './feature';

@@ -1,0 +1,3 @@
+export interface LudoRoutes {
+  LudoMatch: { matchId: string };
+}

@@ -1,0 +1,3 @@
+export interface NearbyRoutes {
+  Nearby: undefined;
+}

@@ -1,0 +1,3 @@
+export interface PasskeysRoutes {
+  Passkeys: undefined;
+}

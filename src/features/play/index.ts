@@ -1,0 +1,2 @@
+export { playFeature } from './feature';
+export { PlayScreen } from './PlayScreen';

@@ -1,0 +1,2 @@
+export { postsFeature } from './feature';
+export { FeedScreen } from './FeedScreen';

@@ -1,0 +1,3 @@
+export interface PostsRoutes {
+  PostDetail: { postId: string };
+}

@@ -1,0 +1,2 @@
+export { profileFeature } from './feature';
+export { OwnProfileScreen } from './OwnProfileScreen';

@@ -1,0 +1,4 @@
+export interface ProfileRoutes {
+  Profile: { userId: string };
+  EditProfile: undefined;
+}

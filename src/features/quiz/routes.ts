@@ -1,0 +1,3 @@
+export interface QuizRoutes {
+  Quiz: undefined;
+}

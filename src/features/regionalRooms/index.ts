@@ -1,0 +1,1 @@
+export { regionalRoomsFeature } from './feature';

@@ -1,0 +1,4 @@
+export interface RewardsRoutes {
+  Rewards: undefined;
+  Inventory: undefined;
+}

@@ -1,0 +1,4 @@
+export interface RoomsRoutes {
+  CreateRoom: undefined;
+  VoiceRoom: { roomId: string };
+}

@@ -1,0 +1,3 @@
+export function useIsInRoom(): boolean {
+  return false;
+}

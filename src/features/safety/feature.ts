@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../navigation/AppFeature';
+
+export const safetyFeature: AppFeature = {};

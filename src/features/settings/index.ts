@@ -1,0 +1,2 @@
+export { settingsFeature } from './feature';
+export { CommunityRulesScreen } from './CommunityRulesScreen';

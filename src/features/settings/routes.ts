@@ -1,0 +1,6 @@
+export interface SettingsRoutes {
+  Settings: undefined;
+  ThemeSettings: undefined;
+  LanguageSettings: undefined;
+  CommunityRules: undefined;
+}

@@ -1,0 +1,3 @@
+export interface ShopRoutes {
+  Shop: undefined;
+}

@@ -1,0 +1,1 @@
+export { snakeFeature } from './feature';

@@ -1,0 +1,3 @@
+export interface SnakeRoutes {
+  SnakeArena: undefined;
+}
