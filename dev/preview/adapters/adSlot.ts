@@ -1,0 +1,5 @@
+import type { AdSlot } from '../../../src/platform/adSlot';
+
+export function createAdSlot(): AdSlot {
+  return {};
+}

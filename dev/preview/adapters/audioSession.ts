@@ -1,0 +1,5 @@
+import type { AudioSession } from '../../../src/platform/audioSession';
+
+export function createAudioSession(): AudioSession {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DatePicker } from '../../../src/platform/datePicker';
+
+export function createDatePicker(): DatePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceLocation } from '../../../src/platform/location';
+
+export function createDeviceLocation(): DeviceLocation {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Passkeys } from '../../../src/platform/passkeys';
+
+export function createPasskeys(): Passkeys {
+  return {};
+}

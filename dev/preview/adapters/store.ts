@@ -1,0 +1,5 @@
+import type { Store } from '../../../src/platform/store';
+
+export function createStore(): Store {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VideoEmbed } from '../../../src/platform/videoEmbed';
+
+export function createVideoEmbed(): VideoEmbed {
+  return {};
+}

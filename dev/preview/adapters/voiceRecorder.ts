@@ -1,0 +1,5 @@
+import type { VoiceRecorder } from '../../../src/platform/voiceRecorder';
+
+export function createVoiceRecorder(): VoiceRecorder {
+  return {};
+}

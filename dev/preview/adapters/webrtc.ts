@@ -1,0 +1,5 @@
+import type { WebRtc } from '../../../src/platform/webrtc';
+
+export function createWebRtc(): WebRtc {
+  return {};
+}

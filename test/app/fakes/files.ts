@@ -1,0 +1,3 @@
+export function createFiles() {
+  return { readBytes: jest.fn(async () => new Uint8Array([1])) };
+}

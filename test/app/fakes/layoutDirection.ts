@@ -1,0 +1,3 @@
+export function createLayoutDirection() {
+  return { isRtl: false, reloadWithDirection: jest.fn(async () => {}) };
+}

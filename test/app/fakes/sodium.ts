@@ -1,0 +1,1 @@
+export { createSodium } from '../../../dev/preview/adapters/sodium';
