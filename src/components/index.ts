@@ -43,3 +43,4 @@ export * from './hooks/useDebouncedValue';
 export * from './hooks/useDiscardGuard';
 export * from './hooks/useNow';
 export * from './hooks/useSheet';
+export * from './playSound';

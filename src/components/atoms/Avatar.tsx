@@ -70,7 +70,7 @@ export const Avatar = memo(function Avatar({
             source={photoSource}
             recyclingKey={user.id}
             transition={150}
-            alt=""
+            accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -78,7 +78,7 @@ export const Avatar = memo(function Avatar({
       {equippedFrameId && !isFrameHidden && (
         <Image
           source={FRAME_IMAGES[equippedFrameId]}
-          alt=""
+          accessibilityLabel=""
           style={[
             styles.frame,
             { width: frameSize, height: frameSize, top: frameOffset, start: frameOffset },

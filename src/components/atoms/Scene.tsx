@@ -45,7 +45,7 @@ export function Scene({ name, transitionMs = 0 }: SceneProps): ReactElement {
       source={SCENE_IMAGES[name]}
       contentFit="cover"
       transition={transitionMs}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />
   );

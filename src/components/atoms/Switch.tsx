@@ -17,7 +17,7 @@ export function Switch({ isOn }: { isOn: boolean }): ReactElement {
   }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
     </View>
   );
 }

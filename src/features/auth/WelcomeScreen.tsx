@@ -57,7 +57,7 @@ function Welcome(): ReactElement {
       <Scene name="sunrise" />
       <LinearGradient
         colors={[addOpacity(background, 0), addOpacity(background, 0.92), background]}
-        locations={[0.45, 0.7, 1]}
+        locations={[0.56, 0.72, 1]}
         style={StyleSheet.absoluteFill}
       />
     </>
