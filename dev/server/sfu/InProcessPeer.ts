@@ -1,9 +1,9 @@
 import {
+  useAudioLevelIndication as createAudioLevelExtension,
+  useOPUS as createOpusCodec,
+  useVideoOrientation as createOrientationExtension,
+  useVP8 as createVp8Codec,
   RTCPeerConnection,
-  useAudioLevelIndication,
-  useOPUS,
-  useVideoOrientation,
-  useVP8,
 } from 'werift';
 
 import type { PeerListener } from '../../../server/src/adapters/sfu/Sfu';
@@ -17,8 +17,11 @@ export class InProcessPeer {
     iceUseIpv6: false,
     iceAdditionalHostAddresses: ['127.0.0.1'],
     bundlePolicy: 'max-bundle',
-    codecs: { audio: [useOPUS()], video: [useVP8()] },
-    headerExtensions: { audio: [useAudioLevelIndication()], video: [useVideoOrientation()] },
+    codecs: { audio: [createOpusCodec()], video: [createVp8Codec()] },
+    headerExtensions: {
+      audio: [createAudioLevelExtension()],
+      video: [createOrientationExtension()],
+    },
   });
 
   constructor(

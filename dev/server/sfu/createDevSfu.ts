@@ -6,8 +6,7 @@ import { InProcessSfu } from './InProcessSfu';
 
 /** Janus when `JANUS_URL` is set, and otherwise a forwarder inside this process. */
 export function createDevSfu(logger: Logger): Sfu {
-  const { JANUS_URL, JANUS_API_SECRET = '' } = process.env;
-  return JANUS_URL
-    ? new JanusSfu({ urls: JANUS_URL.split(','), apiSecret: JANUS_API_SECRET, logger })
-    : new InProcessSfu();
+  const urls = process.env.JANUS_URL?.split(',').filter(Boolean) ?? [];
+  const apiSecret = process.env.JANUS_API_SECRET ?? '';
+  return urls.length > 0 ? new JanusSfu({ urls, apiSecret, logger }) : new InProcessSfu();
 }
