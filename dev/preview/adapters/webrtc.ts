@@ -1,5 +1,0 @@
-import type { WebRtc } from '../../../src/platform/webrtc';
-
-export function createWebRtc(): WebRtc {
-  return {};
-}

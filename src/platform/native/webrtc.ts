@@ -1,5 +1,0 @@
-import type { WebRtc } from '../webrtc';
-
-export function createWebRtc(): WebRtc {
-  return {};
-}
