@@ -1,3 +1,12 @@
-import type { AppFeature } from '../../navigation/AppFeature';
+import { useEffect } from 'react';
 
-export const roomAudioFeature: AppFeature = {};
+import type { AppFeature } from '../../navigation/AppFeature';
+import { scheduleSync } from './syncAudioSession';
+
+/** With iOS's initial session, the ring switch would silence voice messages. */
+function AudioSessionSetup(): null {
+  useEffect(scheduleSync, []);
+  return null;
+}
+
+export const roomAudioFeature: AppFeature = { Runtime: AudioSessionSetup };

@@ -1,23 +1,44 @@
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
 
 import { Camera } from 'expo-camera';
 import { requestForegroundPermissionsAsync } from 'expo-location';
+import pLimit from 'p-limit';
 
-import type { Permissions } from '../permissions';
+import type { PermissionKind, Permissions, PermissionStatus } from '../permissions';
+
+const ANDROID_STATUSES = {
+  granted: 'granted',
+  denied: 'denied',
+  never_ask_again: 'blocked',
+} as const;
+
+function mapExpoResponse(response: { granted: boolean; canAskAgain: boolean }): PermissionStatus {
+  if (response.granted) return 'granted';
+  return response.canAskAgain ? 'denied' : 'blocked';
+}
+
+/** Below `minimumApiLevel`, and on iOS, the capability needs no runtime permission. */
+async function requestOnAndroid(
+  permission: Permission,
+  minimumApiLevel: number,
+): Promise<PermissionStatus> {
+  if (Platform.OS !== 'android' || Platform.Version < minimumApiLevel) return 'granted';
+  return ANDROID_STATUSES[await PermissionsAndroid.request(permission)];
+}
+
+const PERMISSION_REQUESTS: Record<PermissionKind, () => Promise<PermissionStatus>> = {
+  microphone: () => Camera.requestMicrophonePermissionsAsync().then(mapExpoResponse),
+  camera: () => Camera.requestCameraPermissionsAsync().then(mapExpoResponse),
+  location: () => requestForegroundPermissionsAsync().then(mapExpoResponse),
+  bluetooth: () => requestOnAndroid('android.permission.BLUETOOTH_CONNECT', 31),
+  notifications: () => requestOnAndroid('android.permission.POST_NOTIFICATIONS', 33),
+};
 
 export function createPermissions(): Permissions {
+  // Android refuses a request that arrives while another one's dialog is open.
+  const runInOrder = pLimit(1);
   return {
-    async request(kind) {
-      const requestPermission =
-        kind === 'location'
-          ? requestForegroundPermissionsAsync
-          : kind === 'camera'
-            ? Camera.requestCameraPermissionsAsync
-            : Camera.requestMicrophonePermissionsAsync;
-      const { granted, canAskAgain } = await requestPermission();
-      if (granted) return 'granted';
-      return canAskAgain ? 'denied' : 'blocked';
-    },
+    request: kind => runInOrder(PERMISSION_REQUESTS[kind]),
     openSettings: () => Linking.openSettings(),
   };
 }
