@@ -18,7 +18,7 @@ import {
   createRoomEndedError,
   createRoomNotFoundError,
 } from './guards';
-import { departRoom, disconnectParticipant } from './leaving';
+import { departRoom } from './leaving';
 import { findViewerSnapshot, listViewers } from './repositories/audience';
 import { clearInvitation } from './repositories/memberships';
 import { listVisibleMessages } from './repositories/messages';
@@ -134,18 +134,18 @@ export async function joinRoom(
   const { db } = context;
   const { roomId, isRejoin } = request;
   const { userId, socket } = request.connection;
-  const identity = { userId, socketId: socket.id };
+
+  // A join that waited in a queue must not take the room back from the client's next socket.
+  if (socket.disconnected) throw createNotInRoomError(roomId);
 
   const isNew = await attachConnection(context, request);
   getEventBatcher(context).addAudienceChange(roomId);
-  // The socket may have closed during the transaction, before there was a row to mark.
-  if (socket.disconnected) await disconnectParticipant(context, identity, context.clock.getNow());
   // Subscribing before the reads means that no event falls between the snapshot and the stream.
-  else void socket.join(getRoomChannel(roomId));
+  void socket.join(getRoomChannel(roomId));
 
   const [state, own, messages] = await Promise.all([
     findRoomState(db, roomId),
-    findViewerSnapshot(db, { roomId, ...identity }),
+    findViewerSnapshot(db, { roomId, userId, socketId: socket.id }),
     listVisibleMessages(db, userId, { roomId }),
   ]);
   if (!state || !own) {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 
 import {
@@ -10,7 +11,7 @@ import {
   type CommandDefinition,
 } from '@diwan/contract';
 
-import type { FeatureHost } from '../../core';
+import type { Connection, FeatureHost } from '../../core';
 import { registerAccountListeners } from './accountListeners';
 import { runRoomCommand, type RoomCommand } from './changeRoom';
 import { DIRECTORY_CHANNEL } from './channels';
@@ -88,13 +89,32 @@ function registerStateCommands({ context, sockets }: FeatureHost): void {
   handle(seatCommands.setCameraOn, seats.setCameraOn);
 }
 
-function registerParticipantCommands({ context, sockets }: FeatureHost): void {
+function registerPresenceCommands({ context, sockets }: FeatureHost): void {
+  // A crowd that arrives or drops at once queues here, which leaves connections for hosts' commands.
+  const limit = pLimit(Math.ceil(context.config.DATABASE_POOL_SIZE / 3));
+  const enqueue = <Result>(connection: Connection, run: () => Promise<Result>): Promise<Result> =>
+    runInOrder(connection, () => limit(run));
+
   sockets.handle(roomCommands.join, (payload, connection) =>
-    runInOrder(connection, () => joinRoom(context, { ...payload, connection })),
+    enqueue(connection, () => joinRoom(context, { ...payload, connection })),
   );
   sockets.handle(roomCommands.leave, ({ roomId }, connection) =>
-    runInOrder(connection, () => leaveRoom(context, roomId, connection)),
+    enqueue(connection, () => leaveRoom(context, roomId, connection)),
   );
+  sockets.handle(regionalRoomCommands.enter, ({ roomId }, connection) =>
+    enqueue(connection, () => enterRegionalRoom(context, roomId, connection)),
+  );
+  sockets.handle(regionalRoomCommands.exit, ({ roomId }, connection) =>
+    enqueue(connection, () => exitRegionalRoom(context, roomId, connection)),
+  );
+  sockets.onDisconnect(connection => {
+    const identity = { userId: connection.userId, socketId: connection.socket.id };
+    const occurredAt = context.clock.getNow();
+    return enqueue(connection, () => releaseSocket(context, identity, occurredAt));
+  });
+}
+
+function registerParticipantCommands({ context, sockets }: FeatureHost): void {
   sockets.handle(roomCommands.previewLeave, ({ roomId }, connection) =>
     previewLeave(context, roomId, connection),
   );
@@ -116,20 +136,11 @@ function registerParticipantCommands({ context, sockets }: FeatureHost): void {
   sockets.handle(roomChatCommands.delete, (payload, connection) =>
     deleteMessage(context, payload, connection),
   );
-  sockets.handle(regionalRoomCommands.enter, ({ roomId }, connection) =>
-    runInOrder(connection, () => enterRegionalRoom(context, roomId, connection)),
-  );
-  sockets.handle(regionalRoomCommands.exit, ({ roomId }, connection) =>
-    runInOrder(connection, () => exitRegionalRoom(context, roomId, connection)),
-  );
   sockets.handle(directoryCommands.subscribe, (_payload, { socket }) =>
     socket.join(DIRECTORY_CHANNEL),
   );
   sockets.handle(directoryCommands.unsubscribe, (_payload, { socket }) =>
     socket.leave(DIRECTORY_CHANNEL),
-  );
-  sockets.onDisconnect(({ userId, socket }) =>
-    releaseSocket(context, { userId, socketId: socket.id }),
   );
 }
 
@@ -149,6 +160,7 @@ function registerJobs({ context, jobs, fastify }: FeatureHost): void {
 export function registerRooms(host: FeatureHost): void {
   registerRoutes(host);
   registerStateCommands(host);
+  registerPresenceCommands(host);
   registerParticipantCommands(host);
   registerJobs(host);
   registerAccountListeners(host.context);

@@ -1,5 +1,0 @@
-import type { VideoEmbed } from '../../../src/platform/videoEmbed';
-
-export function createVideoEmbed(): VideoEmbed {
-  return {};
-}

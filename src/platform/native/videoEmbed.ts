@@ -1,5 +1,0 @@
-import type { VideoEmbed } from '../videoEmbed';
-
-export function createVideoEmbed(): VideoEmbed {
-  return {};
-}
