@@ -1,1 +1,5 @@
-export const REWARDS_ERROR_STATUSES = {} as const;
+export const REWARDS_ERROR_STATUSES = {
+  ALREADY_SPUN: 409,
+  NOT_ENOUGH_POINTS: 409,
+  ITEM_NOT_OWNED: 403,
+} as const;

@@ -1,1 +1,1 @@
-export const SHOP_ERROR_STATUSES = {} as const;
+export const SHOP_ERROR_STATUSES = { RECEIPT_INVALID: 400, RECEIPT_ALREADY_USED: 409 } as const;

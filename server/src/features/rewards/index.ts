@@ -1,1 +1,3 @@
+export { grantItem } from './inventory';
+export { addPointEntry, awardGamePoints } from './points';
 export { registerRewards } from './register';

@@ -1,3 +1,12 @@
-import type { FeatureHost } from '../../core';
+import { shopRoutes } from '@diwan/contract';
 
-export function registerShop(_host: FeatureHost): void {}
+import type { FeatureHost } from '../../core';
+import { listPurchases } from './repository';
+import { redeemReceipt } from './service';
+
+export function registerShop({ context, http }: FeatureHost): void {
+  http.handle(shopRoutes.listPurchases, ({ userId }) => listPurchases(context.db, userId));
+  http.handle(shopRoutes.redeemReceipt, ({ userId, body }) =>
+    redeemReceipt(context, userId, body.receipt),
+  );
+}

@@ -1,1 +1,5 @@
-export interface ShopTables {}
+import type { ProductId } from '@diwan/contract';
+
+export interface ShopTables {
+  purchases: { transactionId: string; userId: string; productId: ProductId };
+}
