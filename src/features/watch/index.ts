@@ -1,0 +1,2 @@
+export { WatchLinkSheet } from './WatchLinkSheet';
+export { WatchPlayer } from './WatchPlayer';
