@@ -2,12 +2,12 @@ import { expect, test } from 'vitest';
 
 import { isMicrophoneOpen, roomEvents, roomRoutes, seatCommands } from '@diwan/contract';
 
-import { connectToRoom, createVoiceRoom } from '../../../test/support/rooms';
-import { useIsolatedTestServer } from '../../../test/support/useTestServer';
-import { TEST_LOGIN_HANDLES } from '../seed/members';
-import { createSeedContext, type SeedContext } from '../seed/SeedContext';
-import { ROOM_SCRIPTS, VISITOR_HANDLES } from './rooms/roomScripts';
-import { startScriptedRooms } from './startScriptedRooms';
+import { ROOM_SCRIPTS, VISITOR_HANDLES } from '../../dev/server/scripted/rooms/roomScripts';
+import { startScriptedRooms } from '../../dev/server/scripted/startScriptedRooms';
+import { TEST_LOGIN_HANDLES } from '../../dev/server/seed/members';
+import { createSeedContext, type SeedContext } from '../../dev/server/seed/SeedContext';
+import { connectToRoom, createVoiceRoom } from '../support/rooms';
+import { useIsolatedTestServer } from '../support/useTestServer';
 
 const server = useIsolatedTestServer();
 
