@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../navigation/AppFeature';
+import { OutboxRuntime } from './OutboxRuntime';
 
-export const outboxFeature: AppFeature = {};
+export const outboxFeature: AppFeature = { Runtime: OutboxRuntime };
