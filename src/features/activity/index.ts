@@ -1,1 +1,2 @@
+export { ActivityButton } from './ActivityButton';
 export { activityFeature } from './feature';

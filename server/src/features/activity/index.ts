@@ -1,1 +1,3 @@
 export { registerActivity } from './register';
+export { deleteActivities } from './repository';
+export { createActivity, publishActivityChange } from './service';

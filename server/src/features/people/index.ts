@@ -1,1 +1,2 @@
 export { registerPeople } from './register';
+export { areFriends, isFollowing } from './relationRepository';

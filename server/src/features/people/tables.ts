@@ -1,1 +1,3 @@
-export interface PeopleTables {}
+export interface PeopleTables {
+  followRequests: { id: string; followerId: string; followeeId: string };
+}
