@@ -1,7 +1,6 @@
-import { v7 as createUuidV7 } from 'uuid';
-
 import { REGIONS, type Region } from '@diwan/contract';
 
+import { createId } from '../../../server/src/core';
 import type { SeedHandle } from './members';
 import type { SeedContext } from './SeedContext';
 
@@ -53,13 +52,13 @@ export async function seedRegionalRooms({ context, members }: SeedContext): Prom
   const { db, clock } = context;
   const messages = REGIONS.flatMap(region =>
     CHAT_LINES[region].map(([handle, text], index, lines) => {
-      const msecs = clock.getNow().getTime() - (lines.length - index) * LINE_INTERVAL_MS;
+      const timeMs = clock.getNow().getTime() - (lines.length - index) * LINE_INTERVAL_MS;
       return {
-        id: createUuidV7({ msecs }),
+        id: createId(),
         roomId: db.selectFrom('rooms').select('id').where('region', '=', region),
         authorId: members[handle].id,
         text,
-        createdAt: new Date(msecs),
+        createdAt: new Date(timeMs),
       };
     }),
   );
