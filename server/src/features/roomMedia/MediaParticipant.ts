@@ -10,6 +10,7 @@ import {
 import type { FeedTrack, SfuSubscriber } from '../../adapters/sfu/Sfu';
 import { AppError, type Connection, type ServerContext } from '../../core';
 import { createIceServers } from './createIceServers';
+import { enableAudioRetransmission } from './enableAudioRetransmission';
 import { Publication } from './Publication';
 import { sanitizeSubscriberAnswer } from './sanitizeSdp';
 
@@ -73,7 +74,7 @@ export class MediaParticipant {
     if (!offer) return null;
     this.unansweredOfferSdp = offer.sdp;
     return {
-      sdp: offer.sdp,
+      sdp: enableAudioRetransmission(offer.sdp),
       tracks: offer.tracks.flatMap(({ feedId, kind, mid }) => {
         const userId = tracks.find(track => track.feedId === feedId)?.userId;
         return userId ? [{ userId, kind, mid }] : [];

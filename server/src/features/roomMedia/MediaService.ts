@@ -6,6 +6,7 @@ import { assertRoomParticipant, getRoomMediaState } from '../rooms';
 import { applyEncoderSettings } from './applyEncoderSettings';
 import { MediaParticipant } from './MediaParticipant';
 import { findSpeaker, MediaRoom } from './MediaRoom';
+import { listJoinedSocketIds } from './repository';
 import { sanitizePublisherOffer } from './sanitizeSdp';
 
 const ROOM_CHANGE_MESSAGE = 'roomMedia.changed';
@@ -78,7 +79,13 @@ export class MediaService {
 
   /** Repairs what a lost message between nodes, or the crash of another node, left behind. */
   async synchronizeRooms(): Promise<void> {
-    for (const roomId of [...this.rooms.keys()]) await this.applyChange({ roomId });
+    for (const [roomId, { participantsBySocketId }] of [...this.rooms]) {
+      const socketIds = [...participantsBySocketId.keys()];
+      const joinedSocketIds = await listJoinedSocketIds(this.context.db, roomId);
+      for (const socketId of socketIds)
+        if (!joinedSocketIds.has(socketId)) await this.closeParticipant(roomId, socketId);
+      await this.applyChange({ roomId });
+    }
   }
 
   /** Never rejects: the room command has committed, and the next synchronization tries again. */

@@ -57,6 +57,15 @@ function parseMediaSections(sdp: string): MediaSection[] {
   return result.data;
 }
 
+function listFeedback({ type, direction, rtcpFb }: MediaSection): string[] {
+  // libwebrtc never lists `nack` for audio, although it sends NACKs when the SFU's offer has it.
+  if (type === 'audio') return direction === 'recvonly' ? ['nack'] : [];
+  const names = rtcpFb.map(entry =>
+    entry.subtype ? `${entry.type} ${entry.subtype}` : entry.type,
+  );
+  return ALLOWED_VIDEO_FEEDBACK.filter(name => names.includes(name));
+}
+
 function buildMediaSection(section: MediaSection): SessionDescription['media'][number] {
   const { type, mid, direction, iceUfrag, icePwd, fingerprint, setup } = section;
   const codec = CODECS[type];
@@ -66,12 +75,14 @@ function buildMediaSection(section: MediaSection): SessionDescription['media'][n
   if (payload === undefined)
     throw new AppError('INVALID_INPUT', `sdp: mid ${mid} lacks the codec ${codec.codec}`);
 
-  const offeredFeedback = section.rtcpFb.map(({ type, subtype }) =>
-    subtype ? `${type} ${subtype}` : type,
-  );
-  const feedback = type === 'video' ? ALLOWED_VIDEO_FEEDBACK : [];
   return {
-    ...{ type, mid, direction, iceUfrag, icePwd, fingerprint, setup },
+    type,
+    mid,
+    direction,
+    iceUfrag,
+    icePwd,
+    fingerprint,
+    setup,
     port: 9,
     protocol: 'UDP/TLS/RTP/SAVPF',
     payloads: String(payload),
@@ -80,9 +91,7 @@ function buildMediaSection(section: MediaSection): SessionDescription['media'][n
     rtcpMux: 'rtcp-mux',
     rtp: [{ payload, ...codec }],
     fmtp: type === 'audio' ? [{ payload, config: OPUS_PARAMETERS }] : [],
-    rtcpFb: feedback
-      .filter(name => offeredFeedback.includes(name))
-      .map(name => ({ payload, type: name })),
+    rtcpFb: listFeedback(section).map(name => ({ payload, type: name })),
     ext: ALLOWED_EXTENSIONS.flatMap(uri => section.ext.find(entry => entry.uri === uri) ?? []),
     ssrcs: section.ssrcs.slice(0, 1).map(({ id }) => ({ id, attribute: 'cname', value: 'diwan' })),
   };

@@ -68,6 +68,17 @@ describe('subscribing', () => {
     expect(receiver.tracks).toEqual([expect.objectContaining(audio)]);
   });
 
+  test('the offer lets the listener request lost audio packets', async () => {
+    const room = await createVoiceRoom(server);
+    await startTalking(room.owner);
+    const listener = await room.addListener();
+
+    const getOfferSdp = async () =>
+      (await listener.send(mediaCommands.subscribe, NEW_SUBSCRIPTION)).offer?.sdp ?? '';
+
+    await expect.poll(getOfferSdp, { interval: 200 }).toMatch(/opus.*\r\na=rtcp-fb:\d+ nack\r\n/i);
+  });
+
   test('refuses a member who is not in the room', async () => {
     const room = await createVoiceRoom(server);
     const outsider = await room.connectOutsider();
@@ -195,6 +206,19 @@ describe('clean-up', () => {
     await room.owner.send(roomCommands.end);
 
     await expect.poll(() => server.context.sfu.listRoomIds()).not.toContain(room.id);
+  });
+
+  test('closes the connections of a participant whose removal this node missed', async () => {
+    const room = await createVoiceRoom(server);
+    await startTalking(room.owner);
+    const listener = await room.addListener();
+    await startListening(listener);
+
+    await server.db.deleteFrom('roomParticipants').where('userId', '=', listener.id).execute();
+
+    const getErrorCode = () =>
+      listener.send(mediaCommands.answer, { sdp: '' }).catch(error => error.code);
+    await expect.poll(getErrorCode, { timeout: 30_000, interval: 200 }).toBe('NOT_IN_ROOM');
   });
 
   test('closes an SFU room without a voice room and keeps the live ones', async () => {
