@@ -1,13 +1,10 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
 import which from 'which';
 
 import { getDevDatabaseUrl } from '../../dev/server/devDatabase';
+import { DatabaseRelay } from './DatabaseRelay';
 
 export const LAN_INTERFACE = 'lan0';
 export const LAN_ADDRESS = '10.77.0.1';
@@ -40,46 +37,23 @@ function assertPrerequisites() {
     throw new Error('User namespaces are required: "unshare --user --net" was refused.');
 }
 
-/** A Unix socket crosses network namespaces, so this relays one to the database's address. */
-async function startDatabaseRelay(directory: string) {
-  const url = new URL(getDevDatabaseUrl());
-  const port = Number(url.port || 5432);
-  const socketName = `.s.PGSQL.${port}`;
-  const host = url.searchParams.get('host') ?? url.hostname;
-  const target = host.startsWith('/') ? { path: path.join(host, socketName) } : { host, port };
-
-  const server = createServer(client => {
-    const upstream = connect(target).setNoDelay();
-    client.on('error', () => upstream.destroy());
-    upstream.on('error', () => client.destroy());
-    client.pipe(upstream).pipe(client);
-  }).listen(path.join(directory, socketName));
-  await once(server, 'listening');
-  url.searchParams.set('host', directory);
-  return { server, databaseUrl: url.href };
-}
-
 /**
  * Runs `command` in a new network namespace that reaches PostgreSQL and nothing else. Throws a
  * one-line error when a prerequisite is missing or the command fails.
  */
-export async function runInNetworkNamespace(
-  command: string[],
-  environment: NodeJS.ProcessEnv = {},
-) {
+export async function runInNetworkNamespace(command: string[]) {
   assertPrerequisites();
-  const directory = await mkdtemp(path.join(tmpdir(), 'diwan-relay-'));
-  const { server, databaseUrl } = await startDatabaseRelay(directory);
+  const relay = await DatabaseRelay.start(getDevDatabaseUrl());
+  const databaseUrl = relay.redirectUrl(getDevDatabaseUrl());
   try {
     const child = spawn(
       'unshare',
       [...UNSHARE_ARGUMENTS, 'sh', '-c', SET_UP_SCRIPT, 'sh', ...command],
-      { stdio: 'inherit', env: { ...process.env, ...environment, DATABASE_URL: databaseUrl } },
+      { stdio: 'inherit', env: { ...process.env, DATABASE_URL: databaseUrl } },
     );
     const [exitCode] = await once(child, 'exit');
     if (exitCode !== 0) throw new Error(`"${command.join(' ')}" exited with code ${exitCode}.`);
   } finally {
-    server.close();
-    await rm(directory, { recursive: true, force: true });
+    await relay.stop();
   }
 }

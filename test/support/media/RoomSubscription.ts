@@ -7,6 +7,7 @@ import type { SocketClient } from '../../../dev/server/ApiClient';
 /** The signalling of one subscriber connection. Unlike the app, it never closes or replaces it. */
 export abstract class RoomSubscription {
   tracks: SubscribedTrack[] = [];
+  onRenegotiationError: ((error: unknown) => void) | undefined;
   private readonly runExclusively = pLimit(1);
   private isFollowingChanges = true;
 
@@ -18,8 +19,8 @@ export abstract class RoomSubscription {
 
   async start() {
     this.socket.on(mediaEvents.tracksChanged, () => {
-      // A renegotiation that fails shows as missing packets.
-      if (this.isFollowingChanges) this.subscribe(false).catch(() => {});
+      if (this.isFollowingChanges)
+        this.subscribe(false).catch(error => this.onRenegotiationError?.(error));
     });
     await this.subscribe(true);
     return this;
