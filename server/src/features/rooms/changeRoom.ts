@@ -92,21 +92,30 @@ export interface RoomCommand extends RoomChange {
   state: RoomState;
 }
 
-/** `changeRoom` for a command, whose caller must be in the room on `connection`. */
+/**
+ * `changeRoom` for a command, whose caller must be in the room on `connection`. One socket's commands
+ * run in order: in parallel, a quick unmute and mute could swap and leave the microphone open.
+ */
 export function runRoomCommand(
   context: ServerContext,
   roomId: string,
   connection: Connection,
   apply: (command: RoomCommand) => Promise<void>,
 ): Promise<void> {
-  return runInOrder(connection, async () => {
-    // Checked before the lock too, so that outsiders cannot queue for it.
-    await getActor(context.db, roomId, connection);
+  async function commitCommand(): Promise<void> {
     const isLive = await changeRoom(context, { roomId }, async (change, state) => {
       const actor = await getActor(change.transaction, roomId, connection);
       await apply({ ...change, actor, state });
     });
     if (!isLive) throw createRoomEndedError(roomId);
+  }
+
+  return runInOrder(connection.socket.id, async () => {
+    const { role, participant } = await getActor(context.db, roomId, connection);
+    // Listeners wait here instead of at the lock, so that a thousand raised hands neither fill
+    // the connection pool nor stand in front of a host's or a speaker's command.
+    const isListener = role === 'attendee' && participant.seatIndex === null;
+    return isListener ? runInOrder(roomId, commitCommand) : commitCommand();
   });
 }
 

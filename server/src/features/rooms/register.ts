@@ -93,7 +93,7 @@ function registerPresenceCommands({ context, sockets }: FeatureHost): void {
   // A crowd that arrives or drops at once queues here, which leaves connections for hosts' commands.
   const limit = pLimit(Math.ceil(context.config.DATABASE_POOL_SIZE / 3));
   const enqueue = <Result>(connection: Connection, run: () => Promise<Result>): Promise<Result> =>
-    runInOrder(connection, () => limit(run));
+    runInOrder(connection.socket.id, () => limit(run));
 
   sockets.handle(roomCommands.join, (payload, connection) =>
     enqueue(connection, () => joinRoom(context, { ...payload, connection })),

@@ -1,19 +1,18 @@
 import pLimit from 'p-limit';
-import type { Socket } from 'socket.io';
 
-import type { Connection } from '../../core';
+const queues = new Map<string, { limit: ReturnType<typeof pLimit>; taskCount: number }>();
 
-const queues = new WeakMap<Socket, ReturnType<typeof pLimit>>();
-
-/**
- * Runs a socket's commands one after another. In parallel, a quick unmute and mute could commit in
- * the opposite order and leave the microphone open.
- */
-export function runInOrder<Result>(
-  { socket }: Connection,
-  runCommand: () => Promise<Result>,
+/** Runs the tasks that share `key` one after another, in the order of the calls. */
+export async function runInOrder<Result>(
+  key: string,
+  task: () => Promise<Result>,
 ): Promise<Result> {
-  const queue = queues.get(socket) ?? pLimit(1);
-  queues.set(socket, queue);
-  return queue(runCommand);
+  const queue = queues.get(key) ?? { limit: pLimit(1), taskCount: 0 };
+  queues.set(key, queue);
+  queue.taskCount++;
+  try {
+    return await queue.limit(task);
+  } finally {
+    if (--queue.taskCount === 0) queues.delete(key);
+  }
 }

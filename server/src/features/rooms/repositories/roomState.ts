@@ -13,7 +13,7 @@ import type { Database } from '../../../core';
 import { selectUserSummary } from '../../users';
 
 /** Hosts see the head of the queue; later requests move up as these are answered. */
-const LISTED_SEAT_REQUEST_COUNT = 100;
+const LISTED_SEAT_REQUEST_COUNT = 50;
 
 interface SpeakerRow extends Omit<Speaker, 'isConnected'> {
   seatIndex: number;
