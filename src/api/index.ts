@@ -17,6 +17,7 @@ export {
   isSocketConnected,
   sendCommand,
   subscribeToConnect,
+  subscribeToDisconnect,
   subscribeToEvent,
   useIsConnected,
   useIsOffline,
@@ -25,3 +26,4 @@ export {
 export { useApiQuery } from './useApiQuery';
 export { subscribeToNetworkChange, useLiveConnection } from './useLiveConnection';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
+export { useIdempotencyKey } from './useIdempotencyKey';

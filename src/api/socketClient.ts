@@ -85,6 +85,13 @@ export function subscribeToConnect(listener: (isAfterFailure: boolean) => void):
   });
 }
 
+/** Returns the unsubscribe function. */
+export function subscribeToDisconnect(listener: () => void): () => void {
+  return useConnectionStore.subscribe((state, previous) => {
+    if (previous.status === 'connected' && state.status !== 'connected') listener();
+  });
+}
+
 /** Rejects with an `ApiError`. While offline it rejects at once, so that no stale command is sent later. */
 export async function sendCommand<Command extends CommandDefinition>(
   command: Command,

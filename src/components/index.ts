@@ -44,3 +44,4 @@ export * from './hooks/useDiscardGuard';
 export * from './hooks/useNow';
 export * from './hooks/useSheet';
 export * from './playSound';
+export * from './hooks/useIsAppActive';

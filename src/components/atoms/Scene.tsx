@@ -36,14 +36,17 @@ interface SceneProps {
   name: RoomBackground;
   /** The length of the cross-fade when `name` changes. */
   transitionMs?: number;
+  /** Which height of the art a short view shows: 0 is its top and 100 its bottom. */
+  focusPercent?: number;
 }
 
 /** One of the eight illustrations, filling its parent. */
-export function Scene({ name, transitionMs = 0 }: SceneProps): ReactElement {
+export function Scene({ name, transitionMs = 0, focusPercent = 50 }: SceneProps): ReactElement {
   return (
     <Image
       source={SCENE_IMAGES[name]}
       contentFit="cover"
+      contentPosition={{ top: `${focusPercent}%`, left: '50%' }}
       transition={transitionMs}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}

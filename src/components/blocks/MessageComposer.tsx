@@ -28,6 +28,7 @@ interface MessageComposerProps {
   leadingActions?: ReactNode;
   /** Shown in place of the send button while the field is empty. */
   idleActions?: ReactNode;
+  trailingActions?: ReactNode;
 }
 
 export function MessageComposer({
@@ -38,6 +39,7 @@ export function MessageComposer({
   isOverArt,
   leadingActions,
   idleActions,
+  trailingActions,
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -87,6 +89,7 @@ export function MessageComposer({
           onPress={sendDraft}
         />
       )}
+      {trailingActions}
     </Row>
   );
 }

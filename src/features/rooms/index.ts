@@ -1,4 +1,4 @@
+export { RoomsScreen } from './directory/RoomsScreen';
 export { roomsFeature } from './feature';
-export { RoomsScreen } from './RoomsScreen';
-export { MiniPlayer } from './MiniPlayer';
-export { useIsInRoom } from './useIsInRoom';
+export { MiniPlayer } from './room/MiniPlayer';
+export { useIsInRoom } from './session/roomStore';

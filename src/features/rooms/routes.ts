@@ -1,4 +1,5 @@
 export interface RoomsRoutes {
   CreateRoom: undefined;
+  EditRoom: undefined;
   VoiceRoom: { roomId: string };
 }

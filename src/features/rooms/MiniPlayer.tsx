@@ -1,3 +1,0 @@
-export function MiniPlayer(): null {
-  return null;
-}

@@ -1,0 +1,103 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { canModerateRoom } from '@diwan/contract';
+
+import { Pill } from '../../../components';
+import { useTranslation } from '../../../locale';
+import { Entrances, FloatingReactions, RoomEffectLayer } from '../../roomEffects';
+import { WatchPlayer } from '../../watch';
+import { SeatGrid } from '../seats/SeatGrid';
+import { selectOwnRole, useIsInputPaused, useRoomStore } from '../session/roomStore';
+import { useSnapshot } from '../session/useSnapshot';
+import { RoomSheets } from '../sheets/RoomSheets';
+import { ChatStrip } from './ChatStrip';
+import { useStyles } from './LiveRoom.styles';
+import { RoomControls } from './RoomControls';
+import { RoomHeader } from './RoomHeader';
+import { PinnedNotice, RoomToolbar } from './RoomToolbar';
+
+function PausableArea({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.body, useIsInputPaused() && styles.paused]}>{children}</View>;
+}
+
+function SharedPlayer({ roomId }: { roomId: string }): ReactElement | null {
+  const styles = useStyles();
+  const watchState = useSnapshot(snapshot => snapshot.watchState);
+  const canControl = canModerateRoom(useRoomStore(selectOwnRole));
+  const isPlaybackMuted = useRoomStore(state => state.isPlaybackMuted);
+  return (
+    watchState && (
+      <View style={styles.watch}>
+        <WatchPlayer
+          roomId={roomId}
+          watchState={watchState}
+          canControl={canControl}
+          isPlaybackMuted={isPlaybackMuted}
+        />
+      </View>
+    )
+  );
+}
+
+function StatusPills(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isReconnecting = useRoomStore(state => state.status === 'rejoining');
+  const isPlaybackMuted = useRoomStore(state => state.isPlaybackMuted);
+  return (
+    <View role="status" aria-live="polite">
+      {isReconnecting && (
+        <Pill
+          tone="inverse"
+          icon={WifiOff}
+          label={t('common.reconnecting')}
+          style={styles.status}
+        />
+      )}
+      {isPlaybackMuted && (
+        <Pill tone="inverse" icon={VolumeX} label={t('rooms.allMuted')} style={styles.status} />
+      )}
+    </View>
+  );
+}
+
+function Effects({ roomId }: { roomId: string }): ReactElement {
+  return (
+    <RoomEffectLayer
+      roomId={roomId}
+      isPlaybackMuted={useRoomStore(state => state.isPlaybackMuted)}
+    />
+  );
+}
+
+/** Reads no room state itself: each part subscribes to its own slice. */
+export function LiveRoom({ roomId }: { roomId: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <RoomHeader />
+      <PausableArea>
+        <ScrollView style={styles.stage} bounces={false}>
+          <SeatGrid />
+          <RoomToolbar />
+          <PinnedNotice />
+          <SharedPlayer roomId={roomId} />
+        </ScrollView>
+        <View style={styles.chat}>
+          <Entrances roomId={roomId} />
+          <ChatStrip />
+          <FloatingReactions roomId={roomId} />
+        </View>
+      </PausableArea>
+      <StatusPills />
+      <RoomControls />
+      <Effects roomId={roomId} />
+      <RoomSheets roomId={roomId} />
+    </>
+  );
+}

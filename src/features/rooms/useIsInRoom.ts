@@ -1,3 +1,0 @@
-export function useIsInRoom(): boolean {
-  return false;
-}
