@@ -51,6 +51,8 @@ export class InProcessPeer {
   /** Applies a local description and returns it with the ICE candidates. */
   protected async describeLocally(type: 'offer' | 'answer'): Promise<string> {
     const description = await this.connection.setLocalDescription({ type });
-    return description.toSdp().sdp;
+    // werift writes `a=ice-lite` in each m-section, and libwebrtc reads it at session level only.
+    const { sdp } = description.toSdp();
+    return sdp.replaceAll('a=ice-lite\r\n', '').replace(/^m=/m, 'a=ice-lite\r\nm=');
   }
 }
