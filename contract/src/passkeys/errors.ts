@@ -1,1 +1,4 @@
-export const PASSKEYS_ERROR_STATUSES = {} as const;
+export const PASSKEYS_ERROR_STATUSES = {
+  PASSKEY_REJECTED: 400,
+  PASSKEY_LIMIT_REACHED: 409,
+} as const;

@@ -1,2 +1,3 @@
 export { passkeysFeature } from './feature';
+export { schedulePasskeyOffer } from './PasskeyOffer';
 export { PasskeySignInButton } from './PasskeySignInButton';

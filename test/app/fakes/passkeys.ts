@@ -1,3 +1,7 @@
 export function createPasskeys() {
-  return {};
+  return {
+    isAvailable: jest.fn(async () => false),
+    create: jest.fn(async () => null),
+    get: jest.fn(async () => null),
+  };
 }
