@@ -1,11 +1,7 @@
-import type { ExpoConfig } from 'expo/config';
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
 
-const appConfig: ExpoConfig = {
-  name: 'Dîwan',
-  slug: 'diwan',
-  scheme: 'diwan',
-  version: '1.0.0',
-  userInterfaceStyle: 'automatic',
-};
+import { createExpoConfig } from './environments/createExpoConfig';
+import { readProductionEnvironment } from './environments/production';
 
-export default appConfig;
+export default createExpoConfig(readProductionEnvironment());

@@ -22,6 +22,16 @@ function buildNotification({ isMicrophoneOpen, usesMicrophone }: RoomAudioState)
   };
 }
 
+async function applyRoute(): Promise<void> {
+  const { audioSession } = getPlatform();
+  const availableRoutes = await audioSession.activate();
+  const state = useRoomAudioStore.getState();
+  if (!state.handlers) return;
+  const route = chooseRoute(state, availableRoutes);
+  useRoomAudioStore.setState({ availableRoutes, route });
+  await audioSession.selectRoute(route);
+}
+
 async function applyState(): Promise<void> {
   const { audioSession } = getPlatform();
   const state = useRoomAudioStore.getState();
@@ -31,16 +41,12 @@ async function applyState(): Promise<void> {
     return;
   }
 
-  await audioSession.showNotification(buildNotification(state));
-  // A phone call owns the session and its route until it ends.
-  if (state.isInterrupted) return;
-
-  const availableRoutes = await audioSession.activate();
-  const currentState = useRoomAudioStore.getState();
-  if (!currentState.handlers) return;
-  const route = chooseRoute(currentState, availableRoutes);
-  useRoomAudioStore.setState({ availableRoutes, route });
-  await audioSession.selectRoute(route);
+  try {
+    await audioSession.showNotification(buildNotification(state));
+  } finally {
+    // A phone call owns the session and its route until it ends.
+    if (!state.isInterrupted) await applyRoute();
+  }
 }
 
 /** Makes the device's audio session match the store. Calls run one at a time. */
