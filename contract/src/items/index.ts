@@ -1,6 +1,21 @@
 import { z } from 'zod';
 
-export const FRAME_IDS = ['oak', 'kilim', 'turquoise', 'narcissus', 'flame', 'sun'] as const;
+export const FRAME_IDS = [
+  'oak',
+  'kilim',
+  'wheat',
+  'river',
+  'amber',
+  'peaks',
+  'turquoise',
+  'narcissus',
+  'pomegranate',
+  'coins',
+  'flame',
+  'sun',
+  'simurgh',
+  'starlight',
+] as const;
 export const EFFECT_IDS = ['leaves', 'snowfall', 'roses', 'daf', 'torch', 'eagle'] as const;
 export const RARITIES = ['common', 'rare', 'epic'] as const;
 
@@ -19,10 +34,18 @@ export type Item =
 const ITEM_RARITIES: Record<ItemId, Rarity> = {
   oak: 'common',
   kilim: 'common',
+  wheat: 'common',
+  river: 'common',
+  amber: 'common',
+  peaks: 'common',
   turquoise: 'rare',
   narcissus: 'rare',
+  pomegranate: 'rare',
+  coins: 'rare',
   flame: 'epic',
   sun: 'epic',
+  simurgh: 'epic',
+  starlight: 'epic',
   leaves: 'common',
   snowfall: 'common',
   roses: 'rare',

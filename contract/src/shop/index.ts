@@ -10,8 +10,8 @@ const MAX_RECEIPT_LENGTH = 32_000;
 export const PRODUCT_IDS = [
   'remove_ads',
   'frame_sun',
-  'frame_flame',
-  'frame_narcissus',
+  'frame_simurgh',
+  'frame_coins',
   'effect_eagle',
   'effect_roses',
 ] as const;
@@ -23,8 +23,8 @@ export type ProductId = z.infer<typeof productIdSchema>;
 export const PRODUCT_ITEM_IDS: Record<ProductId, ItemId | null> = {
   remove_ads: null,
   frame_sun: 'sun',
-  frame_flame: 'flame',
-  frame_narcissus: 'narcissus',
+  frame_simurgh: 'simurgh',
+  frame_coins: 'coins',
   effect_eagle: 'eagle',
   effect_roses: 'roses',
 };

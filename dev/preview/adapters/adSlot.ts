@@ -1,5 +1,1 @@
-import type { AdSlot } from '../../../src/platform/adSlot';
-
-export function createAdSlot(): AdSlot {
-  return {};
-}
+export { createAdSlot } from '../../../src/platform/native/adSlot';

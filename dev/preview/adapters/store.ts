@@ -1,5 +1,1 @@
-import type { Store } from '../../../src/platform/store';
-
-export function createStore(): Store {
-  return {};
-}
+export { createStore } from '../../../src/platform/native/store';

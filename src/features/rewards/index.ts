@@ -1,1 +1,3 @@
 export { rewardsFeature } from './feature';
+export { LuckyWheelRow } from './LuckyWheelRow';
+export { PointsButton } from './PointsButton';

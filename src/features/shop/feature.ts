@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../navigation/AppFeature';
+import { PurchaseSync } from './PurchaseSync';
 
-export const shopFeature: AppFeature = {};
+export const shopFeature: AppFeature = { Runtime: PurchaseSync };

@@ -1,1 +1,2 @@
+export { AdCard } from './AdCard';
 export { shopFeature } from './feature';

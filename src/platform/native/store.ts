@@ -1,5 +1,10 @@
 import type { Store } from '../store';
 
+/** The app takes no billing vendor, so it offers no products. */
 export function createStore(): Store {
-  return {};
+  return {
+    products: async () => [],
+    purchase: async () => ({ status: 'failed' }),
+    restore: async () => [],
+  };
 }

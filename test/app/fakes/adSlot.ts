@@ -1,3 +1,5 @@
+import { FakeAdSlot } from '../../fakes/FakeAdSlot';
+
 export function createAdSlot() {
-  return {};
+  return new FakeAdSlot();
 }

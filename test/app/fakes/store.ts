@@ -1,3 +1,5 @@
+import { FakeStore } from '../../fakes/FakeStore';
+
 export function createStore() {
-  return {};
+  return new FakeStore();
 }
