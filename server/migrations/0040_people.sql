@@ -40,9 +40,10 @@ CREATE TABLE follow_requests (
 CREATE INDEX ON follow_requests (followee_id, id);
 
 -- Every substring of up to three characters. pg_trgm would skip Arabic script under the C locale.
--- The cost makes the planner apply every other condition first.
+-- The cost makes the planner apply every other condition first. Starting parallel workers would
+-- take longer than the search.
 CREATE FUNCTION list_ngrams(search_key text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 1000
+LANGUAGE sql IMMUTABLE STRICT PARALLEL RESTRICTED COST 1000
 RETURN ARRAY(
   SELECT substr(search_key, start_index, ngram_length)
   FROM generate_series(1, length(search_key)) start_index, generate_series(1, 3) ngram_length

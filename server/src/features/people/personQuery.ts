@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
-import { PAGE_SIZE, type Page, type Person } from '@diwan/contract';
+import type { Page, Person } from '@diwan/contract';
 
 import { isVisibleTo, type Database } from '../../core';
 import type { Tables } from '../../database/schema';
@@ -8,12 +8,13 @@ import { selectUserSummary } from '../users';
 
 export const FOLLOWER_COUNT = sql<number>`users.follower_count`;
 
+// OFFSET 0 keeps each test an index lookup. Otherwise PostgreSQL first hashes all the viewer's follows.
 export function isFollowedBy(viewerId: string): RawBuilder<SqlBool> {
-  return sql`EXISTS (SELECT FROM follows own WHERE own.follower_id = ${viewerId} AND own.followee_id = users.id)`;
+  return sql`EXISTS (SELECT FROM follows own WHERE own.follower_id = ${viewerId} AND own.followee_id = users.id OFFSET 0)`;
 }
 
 export function isFollowerOf(viewerId: string): RawBuilder<SqlBool> {
-  return sql`EXISTS (SELECT FROM follows own WHERE own.followee_id = ${viewerId} AND own.follower_id = users.id)`;
+  return sql`EXISTS (SELECT FROM follows own WHERE own.followee_id = ${viewerId} AND own.follower_id = users.id OFFSET 0)`;
 }
 
 /** The `users` rows that `viewerId` may see in `scope`, each as a `Person`. */
@@ -41,5 +42,5 @@ export function selectPeople(
 }
 
 export function buildSinglePage(rows: { person: Person }[]): Page<Person> {
-  return { items: rows.slice(0, PAGE_SIZE).map(row => row.person), nextCursor: null };
+  return { items: rows.map(row => row.person), nextCursor: null };
 }
