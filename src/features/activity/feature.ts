@@ -1,3 +1,8 @@
 import type { AppFeature } from '../../navigation/AppFeature';
+import { ActivityRuntime } from './ActivityRuntime';
+import { ActivityScreen } from './ActivityScreen';
 
-export const activityFeature: AppFeature = {};
+export const activityFeature: AppFeature = {
+  Runtime: ActivityRuntime,
+  screens: { Activity: { component: ActivityScreen, path: 'activity' } },
+};
