@@ -25,4 +25,5 @@
 export { discardOutboxItem, retryOutboxItem } from './accountOutbox';
 export { defineOutboxKind, type OutboxKind } from './defineOutboxKind';
 export { outboxFeature } from './feature';
+export { OutboxStatus } from './OutboxStatus';
 export type { OutboxFile, OutboxItem, OutboxSender, SendContext } from './types';

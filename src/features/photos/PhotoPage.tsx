@@ -69,7 +69,7 @@ export function PhotoPage({
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
             source={source}
-            alt={label}
+            accessibilityLabel={label}
             cachePolicy={cachePolicy}
             contentFit="contain"
             allowDownscaling={false}

@@ -1,2 +1,3 @@
+export { AuthorPostList } from './AuthorPostList';
 export { postsFeature } from './feature';
 export { FeedScreen } from './FeedScreen';

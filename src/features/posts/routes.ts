@@ -1,3 +1,5 @@
 export interface PostsRoutes {
   PostDetail: { postId: string };
+  PostLikes: { postId: string };
+  PostComposer: undefined;
 }

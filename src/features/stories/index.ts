@@ -1,1 +1,2 @@
 export { storiesFeature } from './feature';
+export { StoryStrip } from './StoryStrip';

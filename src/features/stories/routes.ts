@@ -1,1 +1,5 @@
-export interface StoriesRoutes {}
+export interface StoriesRoutes {
+  /** Plays the stories of `authorIds` in that order, starting with `initialAuthorId`. */
+  StoryViewer: { authorIds: string[]; initialAuthorId: string };
+  StoryComposer: undefined;
+}

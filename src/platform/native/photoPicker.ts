@@ -5,19 +5,21 @@ import { PHOTO_MAX_EDGE } from '@diwan/contract';
 
 import type { LocalPhoto, PhotoPicker } from '../photoPicker';
 
-const JPEG_QUALITY = 0.8;
+const QUALITY = 0.8;
+/** JPEG would turn their transparent pixels black. */
+const TYPES_WITH_ALPHA = ['image/png', 'image/webp', 'image/gif'];
 
-async function preparePhoto(uri: string): Promise<LocalPhoto> {
+async function encodePhoto(uri: string, format: SaveFormat): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(uri);
   // The picker reports the size before the EXIF rotation on some devices, so measure the decoded image.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > PHOTO_MAX_EDGE) {
     context.resize(width >= height ? { width: PHOTO_MAX_EDGE } : { height: PHOTO_MAX_EDGE });
   }
   const image = await context.renderAsync();
-  const photo = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
+  const photo = await image.saveAsync({ format, compress: QUALITY });
+  for (const nativeObject of [original, image, context]) nativeObject.release();
   return { uri: photo.uri, width: photo.width, height: photo.height };
 }
 
@@ -31,10 +33,20 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
   });
   const photos: LocalPhoto[] = [];
   // One at a time: a decoded 48-megapixel photo takes about 190 MB.
-  for (const asset of assets?.slice(0, maxCount) ?? []) photos.push(await preparePhoto(asset.uri));
+  for (const { uri, mimeType = '' } of assets?.slice(0, maxCount) ?? []) {
+    const format = TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
+    photos.push(await encodePhoto(uri, format).catch(rejectUnreadablePhoto));
+  }
   return photos;
 }
 
+/** The `code` selects the message that the member sees. */
+function rejectUnreadablePhoto(cause: unknown): never {
+  throw Object.assign(new Error('The chosen file cannot be decoded', { cause }), {
+    code: 'UNSUPPORTED_IMAGE',
+  });
+}
+
 export function createPhotoPicker(): PhotoPicker {
-  return { pickPhotos, preparePhoto };
+  return { pickPhotos, preparePhoto: uri => encodePhoto(uri, SaveFormat.JPEG) };
 }

@@ -1,1 +1,2 @@
 export { registerStories } from './register';
+export { findReportableStory, setStoryHidden } from './service';

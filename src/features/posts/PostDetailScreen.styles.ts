@@ -1,0 +1,6 @@
+import { createStyles } from '../../theme';
+
+export const useStyles = createStyles(theme => ({
+  summary: { minHeight: theme.size.touchTarget, paddingStart: theme.spacing.md, flexWrap: 'wrap' },
+  composer: { borderTopWidth: 1, borderColor: theme.color.border },
+}));
