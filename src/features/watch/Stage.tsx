@@ -38,7 +38,7 @@ export function StageMessage({ icon, title, message, action }: StageMessageProps
   return (
     <Stage>
       <LinearGradient colors={[color.accentSoft, color.surface]} style={StyleSheet.absoluteFill} />
-      <ScrollView contentContainerStyle={styles.message}>
+      <ScrollView nestedScrollEnabled contentContainerStyle={styles.message}>
         <Column gap="xxs" align="center">
           {hasSpaceForIcon && <Icon icon={icon} size={28} color="accent" />}
           <Text weight="bold" align="center">
