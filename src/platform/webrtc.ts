@@ -6,7 +6,7 @@ import type { IceServer, MediaKind } from '@diwan/contract';
 export type CameraFacing = 'front' | 'back';
 
 export interface MediaTrack {
-  /** A disabled local track sends silence, and a disabled remote track plays none. */
+  /** A disabled local track sends silence. */
   enabled: boolean;
 }
 
@@ -27,7 +27,7 @@ export interface Transceiver {
   readonly receiver: { readonly track: MediaTrack | null };
 }
 
-/** The part of `RTCPeerConnection` that rooms use. Remote audio plays without further calls. */
+/** The part of `RTCPeerConnection` that rooms use. */
 export interface PeerConnection {
   readonly connectionState: string;
   readonly localDescription: { sdp: string } | null;
@@ -47,6 +47,8 @@ export interface VideoViewProps {
 
 export interface WebRtc {
   createPeerConnection(iceServers: IceServer[], onStateChange: () => void): PeerConnection;
+  /** Plays or silences a remote audio track on this device. */
+  setTrackAudible(track: MediaTrack, isAudible: boolean): void;
   /** `isSpeech` turns noise suppression and gain control on. Echo cancellation is always on. */
   captureMicrophone(isSpeech: boolean): Promise<Capture>;
   captureCamera(facing: CameraFacing): Promise<Capture>;

@@ -1,6 +1,7 @@
 import { mediaCommands, type SubscribedTrack } from '@diwan/contract';
 
 import { sendCommand } from '../../api';
+import { getPlatform } from '../../platform';
 import type { MediaTrack } from '../../platform/webrtc';
 import { useMediaStore } from './mediaStore';
 import { Peer, type PeerListener } from './Peer';
@@ -33,8 +34,10 @@ export class SubscriberPeer extends Peer {
 
   applyPlaybackMutes(): void {
     const { isPlaybackMuted, silencedUserIds } = this.getIntent();
-    for (const { kind, userId, track } of this.tracks)
-      if (kind === 'audio') track.enabled = !isPlaybackMuted && !silencedUserIds.includes(userId);
+    for (const { userId, track } of this.tracks.filter(({ kind }) => kind === 'audio')) {
+      const isAudible = !isPlaybackMuted && !silencedUserIds.includes(userId);
+      getPlatform().webrtc.setTrackAudible(track, isAudible);
+    }
   }
 
   override close(): void {

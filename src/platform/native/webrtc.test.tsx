@@ -17,6 +17,7 @@ const nativeModule = {
   mediaStreamRelease: jest.fn(),
   mediaStreamRemoveTrack: jest.fn(),
   mediaStreamTrackRelease: jest.fn(),
+  mediaStreamTrackSetEnabled: jest.fn(),
   peerConnectionClose: jest.fn(),
   peerConnectionInit: jest.fn(() => true),
 };
@@ -84,6 +85,14 @@ test('a release frees the native track', async () => {
   capture.release();
 
   expect(nativeModule.mediaStreamTrackRelease).toHaveBeenCalledWith('local-track');
+});
+
+test('silences a remote audio track on its connection', () => {
+  const trackInfo = { id: 'voice', kind: 'audio', enabled: true, remote: true, peerConnectionId: 7 };
+
+  webrtc.setTrackAudible(new library.MediaStreamTrack(trackInfo), false);
+
+  expect(nativeModule.mediaStreamTrackSetEnabled).toHaveBeenCalledWith(7, 'voice', false);
 });
 
 test('shows a remote video track through a stream of its own', () => {

@@ -58,6 +58,7 @@ export function createWebRtc(): WebRtc {
   return {
     createPeerConnection: (iceServers, onStateChange) =>
       new NativePeerConnection(iceServers, onStateChange),
+    setTrackAudible: (track, isAudible) => void (track.enabled = isAudible),
     // Android passes these names to libwebrtc. On iOS the library ignores audio constraints.
     captureMicrophone: isSpeech =>
       captureTrack({

@@ -86,6 +86,7 @@ export function createWebRtc() {
       connections.push(connection);
       return connection;
     },
+    setTrackAudible: (track: MediaTrack, isAudible: boolean) => void (track.enabled = isAudible),
     captureMicrophone: (isSpeech: boolean) => startCapture(isSpeech ? 'speech' : 'music'),
     captureCamera: (facing: CameraFacing) => startCapture(facing),
     VideoView: ({ isMirrored, style }: VideoViewProps) =>
