@@ -15,6 +15,7 @@ export const personSchema = userSummarySchema.extend({
 
 export const profileDetailsSchema = z.object({
   region: regionSchema,
+  postCount: z.int(),
   followerCount: z.int(),
   followingCount: z.int(),
   hostedRoom: roomCardSchema.nullable(),

@@ -3,12 +3,18 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { IconButton, Screen } from '../../components';
+import { IconButton, QueryView, Screen } from '../../components';
 import { useTranslation } from '../../locale';
+import { useAccount } from '../../store';
+import { ProfileContent } from './ProfileContent';
+import { ProfileSkeleton } from './ProfileHeader';
+import { useProfileQuery } from './useProfileQuery';
 
 export function OwnProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const query = useProfileQuery(useAccount().id);
+
   return (
     <Screen
       isTab
@@ -20,6 +26,10 @@ export function OwnProfileScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-    />
+    >
+      <QueryView query={query} skeleton={<ProfileSkeleton />}>
+        {profile => <ProfileContent profile={profile} />}
+      </QueryView>
+    </Screen>
   );
 }

@@ -40,6 +40,7 @@ export function findProfileDetails(
     .selectFrom('users')
     .select([
       'region',
+      sql<number>`users.post_count`.as('postCount'),
       FOLLOWER_COUNT.as('followerCount'),
       sql<number>`users.following_count`.as('followingCount'),
     ])
