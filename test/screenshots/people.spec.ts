@@ -33,7 +33,7 @@ defineScreenshots('profiles', async ({ server, openApp, t, capture, getSeededMem
   await getSheetButton(hostPage, t('common.block')).waitFor();
   await capture(hostPage, 'profile-4-menu');
   await getSheetButton(hostPage, t('common.block')).click();
-  await getButton(hostPage, t('common.undo')).waitFor();
+  await getButton(hostPage, t('people.blocked.unblock')).waitFor();
   await capture(hostPage, 'profile-5-blocked');
 
   const lockedMember = await getSeededMember('newal');

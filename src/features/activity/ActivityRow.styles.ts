@@ -1,8 +1,8 @@
-import { createStyles } from '../../theme';
+import { addOpacity, createStyles } from '../../theme';
 
 export const useStyles = createStyles(theme => ({
   row: { paddingHorizontal: theme.spacing.md },
-  unread: { backgroundColor: theme.color.accentSoft },
+  unread: { backgroundColor: addOpacity(theme.color.accent, 0.06) },
   content: {
     flex: 1,
     flexDirection: 'row',

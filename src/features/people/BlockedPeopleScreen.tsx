@@ -3,48 +3,12 @@ import type { ReactElement } from 'react';
 import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { peopleRoutes, type UserSummary } from '@diwan/contract';
+import { peopleRoutes } from '@diwan/contract';
 
 import { usePagedQuery } from '../../api';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Note,
-  PagedList,
-  Screen,
-  useAsyncAction,
-  useConfirm,
-  UserRow,
-} from '../../components';
+import { Column, EmptyState, Note, PagedList, Screen, UserRow } from '../../components';
 import { useTranslation } from '../../locale';
-import { unblockUser } from './blocking';
-
-function UnblockButton({ user }: { user: UserSummary }): ReactElement {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  const [unblock, isPending] = useAsyncAction(unblockUser);
-
-  async function confirmUnblock(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('people.blocked.unblockTitle', { name: user.displayName }),
-      message: t('people.blocked.unblockMessage'),
-      confirmLabel: t('people.blocked.unblock'),
-    });
-    if (isConfirmed) await unblock(user.id);
-  }
-
-  return (
-    <Button
-      label={t('people.blocked.unblock')}
-      accessibilityHint={user.displayName}
-      tone="secondary"
-      size="small"
-      isLoading={isPending}
-      onPress={confirmUnblock}
-    />
-  );
-}
+import { UnblockButton } from './UnblockButton';
 
 export function BlockedPeopleScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import UserSearch from 'lucide-react-native/icons/user-search';
-
-import { EmptyState, Screen } from '../../components';
+import { Screen } from '../../components';
 import { useTranslation } from '../../locale';
 import type { ScreenProps } from '../../navigation/AppFeature';
 import { FollowButton } from './FollowButton';
@@ -26,12 +24,7 @@ export function FindPeopleScreen({ navigation, route }: ScreenProps<'FindPeople'
         renderTrailing={person =>
           opensProfile && <FollowButton userId={person.id} person={person} />
         }
-        emptyState={
-          <>
-            <EmptyState icon={UserSearch} title={t('people.search.hint')} />
-            <FollowSuggestions />
-          </>
-        }
+        header={opensProfile && <FollowSuggestions />}
       />
     </Screen>
   );

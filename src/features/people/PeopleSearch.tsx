@@ -22,8 +22,8 @@ import { useTheme } from '../../theme';
 interface PeopleSearchProps {
   renderTrailing?: (user: Person) => ReactNode;
   onPressUser?: (user: Person) => void;
-  /** Shown while the field is empty and the member follows nobody. */
-  emptyState?: ReactElement;
+  /** Shown above the followed members, while the field is empty. */
+  header?: ReactNode;
   /** Adds the screen margin. A sheet has its own. */
   isInset?: boolean;
   autoFocus?: boolean;
@@ -33,7 +33,7 @@ interface PeopleSearchProps {
 export function PeopleSearch({
   renderTrailing,
   onPressUser,
-  emptyState,
+  header,
   isInset,
   autoFocus,
 }: PeopleSearchProps): ReactElement {
@@ -50,6 +50,20 @@ export function PeopleSearch({
   );
   const insetStyle = isInset && { paddingHorizontal: spacing.md };
 
+  const idleHeader = (
+    <Column gap="sm">
+      {header}
+      {Boolean(following.items?.length) && (
+        <Text
+          role="heading"
+          variant="subheading"
+          style={[insetStyle, { paddingVertical: spacing.xs }]}
+        >
+          {t('people.search.followed')}
+        </Text>
+      )}
+    </Column>
+  );
   const noResults = (
     <EmptyState
       icon={SearchX}
@@ -57,34 +71,24 @@ export function PeopleSearch({
       message={t('people.search.noResultsMessage')}
     />
   );
-  const prompt = emptyState ?? (
-    <EmptyState
-      icon={UserSearch}
-      title={t('people.findPeople')}
-      message={t('people.search.hint')}
-    />
-  );
+  const prompt = <EmptyState icon={UserSearch} title={t('people.search.hint')} />;
 
   return (
     <Column gap="sm" isFlexible>
-      <Column gap="sm" style={insetStyle}>
+      <Column style={insetStyle}>
         <SearchField
           label={t('people.search.label')}
           value={input}
           onChangeText={setInput}
           autoFocus={autoFocus}
         />
-        {!isSearching && Boolean(following.items?.length) && (
-          <Text role="heading" variant="label" weight="bold">
-            {t('people.search.followed')}
-          </Text>
-        )}
       </Column>
       <PagedList
         key={text}
         query={isSearching ? results : following}
         keyExtractor={person => person.id}
         keyboardDismissMode="on-drag"
+        ListHeaderComponent={isSearching ? null : idleHeader}
         emptyState={isSearching ? noResults : prompt}
         renderItem={({ item }) => (
           <UserRow

@@ -6,3 +6,4 @@ export { FollowSuggestions } from './FollowSuggestions';
 export { PeopleSearch } from './PeopleSearch';
 export { ProfileSheet } from './ProfileSheet';
 export { useRemoveFollower } from './useRemoveFollower';
+export { UnblockButton } from './UnblockButton';

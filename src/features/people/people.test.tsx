@@ -59,13 +59,15 @@ test('an unfollow waits for the follow before it', async () => {
   expect(screen.getByRole('button', { name: 'Follow' })).toBeOnTheScreen();
 });
 
-test('unfollowing a followers-only profile asks first', async () => {
+test('cancelling the question keeps the follow of a followers-only profile', async () => {
   const unfollow = mockRoute(peopleRoutes.unfollow);
   await openFollowingList({ followStatus: 'following', requiresApproval: true });
 
   pressButton('Following');
+  await screen.findByText('Unfollow Azad?');
+  pressButton('Cancel');
 
-  expect(await screen.findByText('Unfollow Azad?')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
   expect(unfollow).not.toHaveBeenCalled();
 });
 

@@ -8,6 +8,7 @@ import { useTheme } from '../../theme';
 import { ProfileContent } from './ProfileContent';
 import { ProfileSkeleton } from './ProfileHeader';
 import { ProfileMenu } from './ProfileMenu';
+import { UnavailableProfile } from './UnavailableProfile';
 import { useProfileQuery } from './useProfileQuery';
 
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
@@ -22,9 +23,13 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
       title={person ? formatHandle(person.handle, isRtl) : t('common.tabs.ProfileTab')}
       actions={person && person.id !== ownId && <ProfileMenu person={person} />}
     >
-      <QueryView query={query} skeleton={<ProfileSkeleton />}>
-        {profile => <ProfileContent profile={profile} />}
-      </QueryView>
+      {!person && query.error?.code === 'NOT_FOUND' ? (
+        <UnavailableProfile userId={route.params.userId} error={query.error} />
+      ) : (
+        <QueryView query={query} skeleton={<ProfileSkeleton />}>
+          {profile => <ProfileContent profile={profile} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }
