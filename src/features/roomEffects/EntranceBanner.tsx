@@ -68,6 +68,14 @@ export function EntranceBanner({
 
   return (
     <Animated.View style={[styles.container, slideStyle]}>
+      {entranceStyle && (
+        <View style={styles.particles}>
+          <ParticleField
+            particleStyle={entranceStyle.particles}
+            durationMs={ENTRANCE_DURATION_MS}
+          />
+        </View>
+      )}
       <LinearGradient
         colors={entranceStyle?.gradient ?? [color.scrim, color.scrim]}
         start={{ x: 0, y: 0 }}
@@ -80,14 +88,6 @@ export function EntranceBanner({
         </Text>
         {effectId && <EffectIcon effectId={effectId} progress={progress} />}
       </LinearGradient>
-      {entranceStyle && (
-        <View style={styles.particles}>
-          <ParticleField
-            particleStyle={entranceStyle.particles}
-            durationMs={ENTRANCE_DURATION_MS}
-          />
-        </View>
-      )}
     </Animated.View>
   );
 }

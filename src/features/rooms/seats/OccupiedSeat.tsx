@@ -44,7 +44,7 @@ function StateBadge({ state }: { state: SeatState }): ReactElement {
     } as const
   )[state];
   return (
-    <View style={[styles.badge, style]}>
+    <View style={[styles.badge, styles.endBadge, style]}>
       <Icon icon={icon} size={13} color={color} />
     </View>
   );

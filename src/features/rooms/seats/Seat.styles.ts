@@ -19,7 +19,6 @@ export const useStyles = createStyles(theme => ({
   nameText: { flexShrink: 1, fontSize: 13 },
   badge: {
     position: 'absolute',
-    end: -4,
     bottom: -2,
     padding: 5,
     borderRadius: theme.radius.pill,
@@ -27,7 +26,8 @@ export const useStyles = createStyles(theme => ({
   },
   forceMutedBadge: { backgroundColor: theme.color.live },
   lightBadge: { backgroundColor: theme.color.text },
-  startBadge: { end: undefined, start: -4 },
+  startBadge: { start: -4 },
+  endBadge: { end: -4 },
   ring: {
     position: 'absolute',
     borderRadius: theme.radius.pill,
