@@ -53,3 +53,21 @@ test('a removed passkey no longer signs in', async ({ server, openApp, previewUr
 
   await expect(page.getByText('This passkey was not accepted.')).toBeVisible();
 });
+
+test('an email sign-in offers a passkey', async ({ server, openApp }) => {
+  await server.createMember();
+  const { email } = await server.db
+    .selectFrom('privateProfiles')
+    .select('email')
+    .executeTakeFirstOrThrow();
+  const page = await openApp({ preparePage: addVirtualAuthenticator });
+  await getButton(page, 'Continue with email').click();
+  await page.getByLabel('Email address').fill(email);
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await page.getByLabel('Six-digit code').fill(server.getLastSignInCode());
+
+  await getSheetButton(page, 'Create a passkey').click();
+
+  await expect(page.getByText('Your passkey is ready.')).toBeVisible();
+});

@@ -8,6 +8,7 @@ import { callApi, hasErrorCode, startSession } from '../../api';
 import { Button, Column, Screen, showToast, Text, useAsyncAction, useNow } from '../../components';
 import { formatDuration, translateError, useTranslation } from '../../locale';
 import type { ScreenProps } from '../../navigation/AppFeature';
+import { schedulePasskeyOffer } from '../passkeys';
 import { CodeInput } from './CodeInput';
 import { requestSignInCode } from './requestSignInCode';
 
@@ -48,11 +49,11 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactElement {
 
   const [verifyCode, isVerifying] = useAsyncAction(async (completeCode: string) => {
     try {
-      await startSession(
-        await callApi(authRoutes.verifyEmailSignIn, {
-          body: { email, code: completeCode, deviceName: modelName ?? '' },
-        }),
-      );
+      const result = await callApi(authRoutes.verifyEmailSignIn, {
+        body: { email, code: completeCode, deviceName: modelName ?? '' },
+      });
+      schedulePasskeyOffer(result.account.id);
+      await startSession(result);
     } catch (verifyError) {
       setError(verifyError);
       if (hasErrorCode(verifyError, 'INVALID_CODE')) setCode('');
