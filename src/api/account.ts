@@ -40,19 +40,31 @@ export function registerAccountCleanup(handler: (userId: string) => Promise<void
   return () => void cleanupHandlers.delete(handler);
 }
 
-/** For a confirmed sign-out and for account deletion. A revoked session keeps the device's data. */
-export async function clearAccountFromDevice(userId: string): Promise<void> {
-  // Ending the session unmounts the components that registered the handlers.
-  const handlers = [...cleanupHandlers];
-  await saveSession(null);
-  await switchQueryCache(null);
-  await Promise.all(handlers.map(handler => handler(userId)));
-
+async function removeStoredItems(userId: string): Promise<void> {
   const storageKeys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     storageKeys.filter(key => key.startsWith(getAccountStoragePrefix(userId))),
   );
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+/**
+ * For a confirmed sign-out and for account deletion. A revoked session keeps the device's data.
+ * A step that fails, as the Keychain does on a locked iPhone, does not stop the others.
+ */
+export async function clearAccountFromDevice(userId: string): Promise<void> {
+  // Ending the session unmounts the components that registered the handlers.
+  const handlers = [...cleanupHandlers];
+  const results = [
+    ...(await Promise.allSettled([saveSession(null), switchQueryCache(null)])),
+    ...(await Promise.allSettled(handlers.map(handler => handler(userId)))),
+    ...(await Promise.allSettled([
+      removeStoredItems(userId),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ])),
+  ];
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 /** Works offline too: the member may need to clear the device at once. */

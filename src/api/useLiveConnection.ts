@@ -34,9 +34,12 @@ export function subscribeToNetworkChange(listener: () => void): () => void {
 
 /** Keeps the socket open and the cached data current while the member is signed in. */
 export function useLiveConnection(userId: string): void {
-  useSocketEvent(userEvents.accountUpdated, account => void saveAccount(account));
+  // Each takes effect in memory first. The write to the secure store fails while the phone is locked.
+  useSocketEvent(userEvents.accountUpdated, account => saveAccount(account).catch(() => undefined));
   useSocketEvent(authEvents.sessionRevoked, ({ reason }) => {
-    void (reason === 'accountDeleted' ? clearAccountFromDevice(userId) : saveSession(null));
+    const endSession =
+      reason === 'accountDeleted' ? clearAccountFromDevice(userId) : saveSession(null);
+    endSession.catch(() => undefined);
   });
 
   useEffect(() => {

@@ -45,3 +45,4 @@ export * from './hooks/useNow';
 export * from './hooks/useSheet';
 export * from './playSound';
 export * from './hooks/useIsAppActive';
+export { BehindSheets } from './blocks/BehindSheets';

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
-import { ConfirmSheetHost } from '../components';
+import { BehindSheets, ConfirmSheetHost } from '../components';
 import { useTranslation } from '../locale';
 import { AccountContext, useSessionStore } from '../store';
 import { useTheme } from '../theme';
@@ -30,7 +30,9 @@ export function AppNavigation({ children }: PropsWithChildren): ReactElement {
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <PortalProvider>
-          <RootNavigator account={account} />
+          <BehindSheets>
+            <RootNavigator account={account} />
+          </BehindSheets>
           {account?.profile && <MemberRuntime userId={account.id} />}
           {children}
           <ConfirmSheetHost />

@@ -124,7 +124,7 @@ defineScreenshots('voice room as a listener', async ({ server, openApp, t, captu
 
   await getButton(
     page,
-    new RegExp(t('rooms.listeners.count', { count: 4 }).replace('4', '.*')),
+    new RegExp(t('rooms.listeners.count', { count: 4 }).replace(/\p{N}/u, '.*')),
   ).click();
   await page.getByRole('dialog').getByText('Lorîn').first().waitFor();
   await capture(page, 'rooms-21-listeners');

@@ -1,11 +1,12 @@
 import type { ReactElement, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
 import { getTextDirection } from '../../locale';
-import { getFontStyle, useTheme } from '../../theme';
+import { addOpacity, getFontStyle, useTheme } from '../../theme';
 
 export interface TextInputProps extends NativeTextInputProps {
   /** What a screen reader announces. */
@@ -28,7 +29,12 @@ export function TextInput({ label, isAlwaysLtr, style, ...props }: TextInputProp
     <NativeTextInput
       aria-label={label}
       placeholderTextColor={theme.color.textMuted}
-      selectionColor={theme.color.accent}
+      // Android paints this colour opaque behind the selected text.
+      selectionColor={
+        Platform.OS === 'android' ? addOpacity(theme.color.accent, 0.3) : theme.color.accent
+      }
+      cursorColor={theme.color.accent}
+      selectionHandleColor={theme.color.accent}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...props}

@@ -25,6 +25,7 @@ import { useTranslation } from '../../locale';
 import { AccountContext } from '../../store';
 import { useTheme } from '../../theme';
 import { Text } from '../atoms/Text';
+import { useRegisterOpenSheet } from './BehindSheets';
 import { useStyles } from './BottomSheet.styles';
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -74,6 +75,7 @@ function MountedSheet({
   const sheetRef = useRef<SheetView>(null);
   const requestClose = useEffectEvent(onClose);
   const reportHidden = useEffectEvent(onHidden);
+  useRegisterOpenSheet();
 
   useEffect(() => {
     if (!isOpen) {

@@ -5,6 +5,7 @@ export const useStyles = createStyles(theme => ({
   header: { minHeight: 60, paddingHorizontal: theme.spacing.md },
   backButton: { marginStart: -theme.spacing.xs, marginEnd: -theme.spacing.xxs },
   body: { flex: 1 },
+  stickyFooter: { backgroundColor: theme.color.background },
   scrollContent: {
     flexGrow: 1,
     gap: theme.spacing.lg,

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../locale';
@@ -13,6 +12,7 @@ import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { ConnectionBanner } from './Banner';
+import { FixedBody, ScrollableBody } from './KeyboardAwareBody';
 import { useStyles } from './Screen.styles';
 
 interface ScreenProps extends PropsWithChildren {
@@ -50,7 +50,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const bottomInset = isTab ? 0 : insets.bottom;
+  const Body = isScrollable ? ScrollableBody : FixedBody;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -86,27 +86,9 @@ export function Screen({
         </Row>
       )}
       {title !== undefined && <ConnectionBanner isLive={isLive} />}
-      {/* The keyboard covers the bottom inset, so the offset takes that much padding back. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={isFocused}
-        keyboardVerticalOffset={-bottomInset}
-        style={styles.body}
-      >
-        <View style={[styles.body, { marginBottom: bottomInset }]}>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.scrollContent}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      <Body bottomInset={isTab ? 0 : insets.bottom} footer={footer}>
+        {children}
+      </Body>
     </View>
   );
 }

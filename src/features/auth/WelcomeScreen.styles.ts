@@ -4,11 +4,9 @@ export const useStyles = createStyles(theme => ({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: theme.spacing.lg,
-    paddingHorizontal: 20,
-    paddingBottom: theme.spacing.xs,
   },
-  brand: { alignItems: 'center', paddingTop: '12%' },
+  controls: { paddingTop: 72, paddingHorizontal: 20, paddingBottom: theme.spacing.xs },
+  brand: { alignItems: 'center', paddingTop: '10%', paddingHorizontal: theme.spacing.md },
   languages: { flexWrap: 'wrap' },
   language: {
     flexBasis: '30%',

@@ -52,19 +52,8 @@ function Welcome(): ReactElement {
   const navigation = useNavigation();
   const { background } = useTheme().color;
 
-  const backdrop = (
-    <>
-      <Scene name="sunrise" />
-      <LinearGradient
-        colors={[addOpacity(background, 0), addOpacity(background, 0.92), background]}
-        locations={[0.56, 0.72, 1]}
-        style={StyleSheet.absoluteFill}
-      />
-    </>
-  );
-
   return (
-    <Screen backdrop={backdrop}>
+    <Screen backdrop={<Scene name="sunrise" />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <Logo width={76} height={76} />
@@ -75,7 +64,12 @@ function Welcome(): ReactElement {
             {t('auth.tagline')}
           </Text>
         </View>
-        <Column gap="lg">
+        <Column gap="lg" style={styles.controls}>
+          <LinearGradient
+            colors={[addOpacity(background, 0), addOpacity(background, 0.9), background]}
+            locations={[0, 0.3, 1]}
+            style={StyleSheet.absoluteFill}
+          />
           <LanguagePicker />
           <Column gap="xs">
             <Button

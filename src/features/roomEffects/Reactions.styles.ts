@@ -10,6 +10,6 @@ export const useStyles = createStyles(theme => ({
     pointerEvents: 'none',
   },
   floating: { position: 'absolute', bottom: 0, start: 14 },
-  onSeat: { position: 'absolute', top: -6, end: -4, pointerEvents: 'none' },
+  onSeat: { position: 'absolute', top: -14, end: -14, pointerEvents: 'none' },
   emoji: { fontSize: 30, lineHeight: 38 },
 }));

@@ -88,7 +88,13 @@ test('a release frees the native track', async () => {
 });
 
 test('silences a remote audio track on its connection', () => {
-  const trackInfo = { id: 'voice', kind: 'audio', enabled: true, remote: true, peerConnectionId: 7 };
+  const trackInfo = {
+    id: 'voice',
+    kind: 'audio',
+    enabled: true,
+    remote: true,
+    peerConnectionId: 7,
+  };
 
   webrtc.setTrackAudible(new library.MediaStreamTrack(trackInfo), false);
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BlurView } from 'expo-blur';
+
 import { Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/AppFeature';
 import { addOpacity, DarkTheme, useTheme } from '../../../theme';
@@ -10,7 +12,7 @@ import { LiveRoom } from './LiveRoom';
 import { RoomExitState, RoomJoinState } from './RoomEntryStates';
 import { useRoomEntry } from './useRoomEntry';
 
-const DIMMED_OPACITY = 0.75;
+const DIMMED_OPACITY = 0.6;
 
 function VoiceRoom({ roomId }: { roomId: string }): ReactElement {
   useRoomEntry(roomId);
@@ -24,6 +26,7 @@ function VoiceRoom({ roomId }: { roomId: string }): ReactElement {
   const backdrop = (
     <>
       {background && <RoomBackdrop background={background} />}
+      {!isLive && background && <BlurView tint="dark" style={StyleSheet.absoluteFill} />}
       {!isLive && (
         <View
           style={[

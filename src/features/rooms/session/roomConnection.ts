@@ -133,7 +133,7 @@ export function startRoomConnection(): () => void {
   ];
   return () => {
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-    cancelJoin();
+    leaveRoom();
     unreportedRoomId = undefined;
     setState(INITIAL_ROOM_STATE);
   };

@@ -34,7 +34,6 @@ function NoticeForm(): ReactElement {
         error={error}
         characterLimit={ROOM_NOTICE_MAX_LENGTH}
         multiline
-        autoFocus
       />
       <Column gap="xs">
         <Button
