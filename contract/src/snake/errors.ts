@@ -1,1 +1,1 @@
-export const SNAKE_ERROR_STATUSES = {} as const;
+export const SNAKE_ERROR_STATUSES = { SNAKE_NOT_PLAYING: 409 } as const;

@@ -1,1 +1,3 @@
+export { getArenaHost } from './ArenaHost';
 export { registerSnake } from './register';
+export { recordSnakeScore } from './scores';

@@ -1,1 +1,4 @@
-export interface SnakeTables {}
+export interface SnakeTables {
+  snakeScores: { userId: string; month: string; score: number };
+  snakePlayerCounts: { nodeId: string; playerCount: number; expiresAt: Date };
+}
