@@ -126,7 +126,12 @@ export const ludoCommands = {
   move: defineCommand({
     name: 'ludo.move',
     access: 'activeMember',
-    payload: turnSchema.extend({ tokenIndex: z.int().min(0).max(LUDO_TOKEN_COUNT - 1) }),
+    payload: turnSchema.extend({
+      tokenIndex: z
+        .int()
+        .min(0)
+        .max(LUDO_TOKEN_COUNT - 1),
+    }),
   }),
 };
 

@@ -66,7 +66,9 @@ export function setLudoProgress(
 ): number[][] {
   return tokens.map((seatTokens, index) =>
     index === seat
-      ? seatTokens.map((current, currentIndex) => (currentIndex === tokenIndex ? progress : current))
+      ? seatTokens.map((current, currentIndex) =>
+          currentIndex === tokenIndex ? progress : current,
+        )
       : seatTokens,
   );
 }

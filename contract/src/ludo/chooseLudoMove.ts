@@ -1,4 +1,10 @@
-import { getLudoSquare, isLudoSquareSafe, LUDO_PROGRESS, type LudoBoard, type LudoMove } from './board';
+import {
+  getLudoSquare,
+  isLudoSquareSafe,
+  LUDO_PROGRESS,
+  type LudoBoard,
+  type LudoMove,
+} from './board';
 import { listLudoMoves } from './rules';
 
 function getPriority({ seat, from, to, captures }: LudoMove): number {
@@ -6,7 +12,8 @@ function getPriority({ seat, from, to, captures }: LudoMove): number {
   if (to === LUDO_PROGRESS.finish) return 3;
   if (from === LUDO_PROGRESS.yard) return 2;
   const square = getLudoSquare(seat, to);
-  const isReachingSafety = square === null ? from < LUDO_PROGRESS.homeColumn : isLudoSquareSafe(square);
+  const isReachingSafety =
+    square === null ? from < LUDO_PROGRESS.homeColumn : isLudoSquareSafe(square);
   return isReachingSafety ? 1 : 0;
 }
 

@@ -40,7 +40,8 @@ export async function changeMatch(
     const activeIds = activePlayers.map(player => player.userId);
     context.realtime.emitToUsers(activeIds, ludoEvents.played, change.update);
   }
-  if (change.requiresRefetch) context.realtime.emitToUsers(userIds, ludoEvents.changed, { matchId });
+  if (change.requiresRefetch)
+    context.realtime.emitToUsers(userIds, ludoEvents.changed, { matchId });
   return change;
 }
 

@@ -3,7 +3,13 @@ import { applyLudoResignation, LUDO_HOST_SEAT } from '@diwan/contract';
 import type { ServerContext } from '../../core';
 import { changeMatch, changeOwnMatch, type MatchChange, type MatchRequest } from './changeMatch';
 import { savePosition } from './position';
-import { deleteMatch, deletePlayer, listOpenMatches, updatePlayer, type PlayerRow } from './repository';
+import {
+  deleteMatch,
+  deletePlayer,
+  listOpenMatches,
+  updatePlayer,
+  type PlayerRow,
+} from './repository';
 
 async function removePlayer(change: MatchChange, player: PlayerRow): Promise<void> {
   const { transaction, match } = change;
@@ -12,7 +18,10 @@ async function removePlayer(change: MatchChange, player: PlayerRow): Promise<voi
   change.requiresRefetch = true;
   if (match.board) {
     await updatePlayer(transaction, player, { status: 'resigned' });
-    await savePosition(change, { board: applyLudoResignation(match.board, player.seat), steps: [] });
+    await savePosition(change, {
+      board: applyLudoResignation(match.board, player.seat),
+      steps: [],
+    });
   } else if (player.seat === LUDO_HOST_SEAT) {
     await deleteMatch(transaction, match.id);
   } else {

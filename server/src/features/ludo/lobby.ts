@@ -47,7 +47,11 @@ async function sendInvitations(
   context.realtime.emitToUsers([hostId, ...inviteeIds], ludoEvents.changed, { matchId });
   context.realtime.emitToUsers(inviteeIds, ludoEvents.invited, { matchId, inviter });
   for (const inviteeId of inviteeIds)
-    await context.domainEvents.emit('ludoInvitationSent', { matchId, inviterId: hostId, inviteeId });
+    await context.domainEvents.emit('ludoInvitationSent', {
+      matchId,
+      inviterId: hostId,
+      inviteeId,
+    });
 }
 
 export async function createMatch(
@@ -56,19 +60,32 @@ export async function createMatch(
   { idempotencyKey, inviteeIds }: { idempotencyKey: string; inviteeIds: string[] },
 ): Promise<LudoMatch> {
   const request = { userId: hostId, operation: 'ludo.create', idempotencyKey };
-  const { resourceId, isReplay } = await runIdempotently(context, request, async (transaction, matchId) => {
-    const availableIds = await listAvailableUserIds(transaction, hostId, inviteeIds);
-    for (const inviteeId of inviteeIds) {
-      if (!availableIds.includes(inviteeId) || !(await areFriends(transaction, hostId, inviteeId)))
-        throw new AppError('LUDO_NOT_A_FRIEND', `Invitee ${inviteeId} is not an active mutual follower`);
-    }
-    await insertLobby(context, transaction, { matchId, hostId, inviteeIds });
-  });
+  const { resourceId, isReplay } = await runIdempotently(
+    context,
+    request,
+    async (transaction, matchId) => {
+      const availableIds = await listAvailableUserIds(transaction, hostId, inviteeIds);
+      for (const inviteeId of inviteeIds) {
+        if (
+          !availableIds.includes(inviteeId) ||
+          !(await areFriends(transaction, hostId, inviteeId))
+        )
+          throw new AppError(
+            'LUDO_NOT_A_FRIEND',
+            `Invitee ${inviteeId} is not an active mutual follower`,
+          );
+      }
+      await insertLobby(context, transaction, { matchId, hostId, inviteeIds });
+    },
+  );
   if (!isReplay) await sendInvitations(context, { matchId: resourceId, hostId, inviteeIds });
   return getMatch(context, { userId: hostId, matchId: resourceId });
 }
 
-export async function acceptInvitation(context: ServerContext, request: MatchRequest): Promise<void> {
+export async function acceptInvitation(
+  context: ServerContext,
+  request: MatchRequest,
+): Promise<void> {
   await changeOwnMatch(context, request, async (change, player) => {
     if (player.status !== 'invited') return;
     await updatePlayer(change.transaction, player, { status: 'joined' });
@@ -79,7 +96,8 @@ export async function acceptInvitation(context: ServerContext, request: MatchReq
 /** Starts with those who have joined. Open invitations lapse, and two players sit opposite each other. */
 export async function startMatch(context: ServerContext, request: MatchRequest): Promise<void> {
   const { players } = await changeOwnMatch(context, request, async (change, host) => {
-    if (host.seat !== LUDO_HOST_SEAT) throw new AppError('FORBIDDEN', 'Only the host starts a match');
+    if (host.seat !== LUDO_HOST_SEAT)
+      throw new AppError('FORBIDDEN', 'Only the host starts a match');
     if (change.match.state !== 'waiting')
       throw new AppError('LUDO_ALREADY_STARTED', `The match is ${change.match.state}`);
     const guests = change.players.filter(player => player !== host && player.status === 'joined');
@@ -88,7 +106,8 @@ export async function startMatch(context: ServerContext, request: MatchRequest):
 
     for (const player of change.players)
       if (player.status === 'invited') await deletePlayer(change.transaction, player);
-    if (guests.length === 1) await updatePlayer(change.transaction, firstGuest, { seat: OPPOSITE_SEAT });
+    if (guests.length === 1)
+      await updatePlayer(change.transaction, firstGuest, { seat: OPPOSITE_SEAT });
 
     const seats = [host, ...guests].map(player => player.seat).sort();
     const firstSeat = seats[context.random.getInt(seats.length)] ?? host.seat;
@@ -100,7 +119,10 @@ export async function startMatch(context: ServerContext, request: MatchRequest):
 }
 
 /** Invites the match's players whether or not they are the caller's friends, so that the group stays whole. */
-export async function requestRematch(context: ServerContext, request: MatchRequest): Promise<LudoMatch> {
+export async function requestRematch(
+  context: ServerContext,
+  request: MatchRequest,
+): Promise<LudoMatch> {
   const { userId } = request;
   const lobby: Lobby = { matchId: createId(), hostId: userId, inviteeIds: [] };
   const { match } = await changeOwnMatch(context, request, async change => {

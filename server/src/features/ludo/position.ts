@@ -19,7 +19,8 @@ const MIN_REWARDED_ROLL_COUNT = 30;
 
 export function listAwaySeats(board: LudoBoard, players: PlayerRow[]): number[] {
   return listLudoSeats(board).filter(
-    seat => !players.some(player => player.seat === seat && player.timeoutCount < AWAY_TIMEOUT_COUNT),
+    seat =>
+      !players.some(player => player.seat === seat && player.timeoutCount < AWAY_TIMEOUT_COUNT),
   );
 }
 
@@ -46,7 +47,9 @@ export async function savePosition(
   const { context, transaction, match, players } = change;
   const isFinished = board.winner !== null;
   const awaySeats = listAwaySeats(board, players);
-  const turnTimeoutMs = awaySeats.includes(board.turn) ? AWAY_TURN_TIMEOUT_MS : LUDO_TURN_TIMEOUT_MS;
+  const turnTimeoutMs = awaySeats.includes(board.turn)
+    ? AWAY_TURN_TIMEOUT_MS
+    : LUDO_TURN_TIMEOUT_MS;
   const timeoutMs = isFinished ? FINISHED_MATCH_RETENTION_MS : turnTimeoutMs;
   const version = match.version + 1;
 

@@ -12,13 +12,21 @@ export function registerLudo({ context, http, sockets, jobs }: FeatureHost): voi
   http.handle(ludoRoutes.listOpen, ({ userId }) => listMatches(context, userId));
   http.handle(ludoRoutes.get, ({ userId, params }) => getMatch(context, { userId, ...params }));
   http.handle(ludoRoutes.create, ({ userId, body }) => createMatch(context, userId, body));
-  http.handle(ludoRoutes.accept, ({ userId, params }) => acceptInvitation(context, { userId, ...params }));
+  http.handle(ludoRoutes.accept, ({ userId, params }) =>
+    acceptInvitation(context, { userId, ...params }),
+  );
   http.handle(ludoRoutes.start, ({ userId, params }) => startMatch(context, { userId, ...params }));
   http.handle(ludoRoutes.leave, ({ userId, params }) => leaveMatch(context, { userId, ...params }));
-  http.handle(ludoRoutes.rematch, ({ userId, params }) => requestRematch(context, { userId, ...params }));
+  http.handle(ludoRoutes.rematch, ({ userId, params }) =>
+    requestRematch(context, { userId, ...params }),
+  );
 
-  sockets.handle(ludoCommands.roll, (payload, { userId }) => rollDice(context, { ...payload, userId }));
-  sockets.handle(ludoCommands.move, (payload, { userId }) => moveToken(context, { ...payload, userId }));
+  sockets.handle(ludoCommands.roll, (payload, { userId }) =>
+    rollDice(context, { ...payload, userId }),
+  );
+  sockets.handle(ludoCommands.move, (payload, { userId }) =>
+    moveToken(context, { ...payload, userId }),
+  );
 
   jobs.repeat(DEADLINE_INTERVAL_MS, () => enforceDeadlines(context));
 

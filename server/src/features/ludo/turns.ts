@@ -29,10 +29,14 @@ async function playOwnTurn(
   await changeOwnMatch(context, request, async (change, player) => {
     const { state, board, version } = change.match;
     if (state !== 'playing' || board?.turn !== player.seat || version !== request.version)
-      throw new AppError('LUDO_OUT_OF_TURN', `Seat ${player.seat} has no turn at version ${request.version}`);
+      throw new AppError(
+        'LUDO_OUT_OF_TURN',
+        `Seat ${player.seat} has no turn at version ${request.version}`,
+      );
 
     const transition = play(board);
-    if (player.timeoutCount > 0) await updatePlayer(change.transaction, player, { timeoutCount: 0 });
+    if (player.timeoutCount > 0)
+      await updatePlayer(change.transaction, player, { timeoutCount: 0 });
     await savePosition(change, transition);
   });
 }
@@ -52,7 +56,10 @@ export function moveToken(
   return playOwnTurn(context, request, board => {
     const move = listLudoMoves(board).find(({ tokenIndex }) => tokenIndex === request.tokenIndex);
     if (!move)
-      throw new AppError('LUDO_ILLEGAL_MOVE', `Token ${request.tokenIndex} cannot move with dice ${board.dice}`);
+      throw new AppError(
+        'LUDO_ILLEGAL_MOVE',
+        `Token ${request.tokenIndex} cannot move with dice ${board.dice}`,
+      );
     return applyLudoMove(board, move);
   });
 }

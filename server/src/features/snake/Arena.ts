@@ -64,7 +64,10 @@ export class Arena {
         runId: run.id,
         ownSlot: run.slot,
         state: this.state,
-        players: [...this.runsBySlot.values()].map(other => ({ slot: other.slot, user: other.user })),
+        players: [...this.runsBySlot.values()].map(other => ({
+          slot: other.slot,
+          user: other.user,
+        })),
       },
       socket.id,
     );
@@ -90,7 +93,11 @@ export class Arena {
       const direction = run.bufferedTurns.shift();
       if (direction) turns.push([run.slot, direction]);
     }
-    const { state, delta, crashedSnakes } = advanceSnakeArena(this.state, turns, this.context.random);
+    const { state, delta, crashedSnakes } = advanceSnakeArena(
+      this.state,
+      turns,
+      this.context.random,
+    );
     this.state = state;
     this.broadcast(snakeEvents.tick, delta);
 

@@ -83,7 +83,12 @@ export class ArenaHost {
 
     const durationMs = this.context.clock.getNow().getTime() - run.startedAt.getTime();
     this.jobs.runInBackground(async () => {
-      const result = await recordSnakeScore(this.context, { runId: run.id, userId, score, durationMs });
+      const result = await recordSnakeScore(this.context, {
+        runId: run.id,
+        userId,
+        score,
+        durationMs,
+      });
       run.socket.emit(snakeEvents.ended.name, result);
     });
   }
