@@ -72,3 +72,7 @@ export function setLudoProgress(
       : seatTokens,
   );
 }
+
+export function countFinishedLudoTokens(tokens: number[]): number {
+  return tokens.filter(progress => progress === LUDO_PROGRESS.finish).length;
+}

@@ -1,1 +1,3 @@
 export { ludoFeature } from './feature';
+export { LudoLogo } from './LudoLogo';
+export { OpenMatches } from './OpenMatches';

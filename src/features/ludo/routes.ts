@@ -1,3 +1,4 @@
 export interface LudoRoutes {
+  LudoInvite: undefined;
   LudoMatch: { matchId: string };
 }

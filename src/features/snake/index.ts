@@ -1,1 +1,3 @@
 export { snakeFeature } from './feature';
+export { TopSnakesCard } from './leaderboard/TopSnakesCard';
+export { SnakeBanner } from './SnakeBanner';

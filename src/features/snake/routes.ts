@@ -1,3 +1,5 @@
+export type SnakeTab = 'arena' | 'leaderboard';
+
 export interface SnakeRoutes {
-  SnakeArena: undefined;
+  SnakeArena: { tab: SnakeTab } | undefined;
 }
