@@ -7,7 +7,7 @@ import { befriendMembers, LoadedDice, setLudoBoard, startLudoMatch } from '../su
 import type { TestServer } from '../support/TestServer';
 
 const dice = new LoadedDice();
-test.use({ serverOptions: async ({}, use) => use({ random: dice }) });
+test.use({ serverOptions: { random: dice } });
 
 async function createPlayers(server: TestServer) {
   return [
