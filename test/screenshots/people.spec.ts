@@ -18,13 +18,26 @@ defineScreenshots('profiles', async ({ server, openApp, t, capture, getSeededMem
   await getButton(page, t('common.back')).click();
 
   const host = await getSeededMember('zozan_wan');
-  await createVoiceRoom(server, { owner: host, settings: { title: 'Şevbêrka dengbêjan' } });
+  const room = await createVoiceRoom(server, {
+    owner: host,
+    settings: { title: 'Şevbêrka dengbêjan' },
+  });
   await getButton(page, new RegExp(`^${t('people.relations.followers')}:`)).click();
   await getButton(page, t('people.removeFollower.shortAction')).first().waitFor();
   await capture(page, 'people-1-followers');
   await page.getByRole('tab', { name: t('people.relations.following') }).click();
   await getButton(page, t('people.followButton.following')).first().waitFor();
   await capture(page, 'people-2-following');
+
+  const roomPage = await openApp({
+    member: await getSeededMember('sipan'),
+    path: `room/${room.id}`,
+  });
+  await getButton(roomPage, /^.?Zozan/)
+    .first()
+    .click();
+  await getSheetButton(roomPage, t('people.followButton.following')).waitFor();
+  await capture(roomPage, 'people-7-sheet');
 
   const hostPage = await openApp({ member, path: `profile/${host.id}` });
   await hostPage.getByText(t('profile.hostingNow')).waitFor();

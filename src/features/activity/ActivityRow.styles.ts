@@ -1,8 +1,13 @@
-import { addOpacity, createStyles } from '../../theme';
+import { createStyles } from '../../theme';
 
 export const useStyles = createStyles(theme => ({
-  row: { paddingHorizontal: theme.spacing.md },
-  unread: { backgroundColor: addOpacity(theme.color.accent, 0.06) },
+  row: {
+    paddingStart: theme.spacing.sm,
+    paddingEnd: theme.spacing.md,
+    borderStartWidth: theme.spacing.xxs,
+    borderColor: 'transparent',
+  },
+  unread: { backgroundColor: theme.color.surface, borderColor: theme.color.accent },
   content: {
     flex: 1,
     flexDirection: 'row',
