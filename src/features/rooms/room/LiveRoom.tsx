@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -23,6 +23,27 @@ import { PinnedNotice, RoomToolbar } from './RoomToolbar';
 function PausableArea({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return <View style={[styles.body, useIsInputPaused() && styles.paused]}>{children}</View>;
+}
+
+/** Scrolls where the screen is too short for it. While a video is shared, it shows the player. */
+function Stage({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const isWatching = useSnapshot(({ watchState }) => watchState !== null);
+  const revealPlayer = (): void => {
+    if (isWatching) scrollRef.current?.scrollToEnd();
+  };
+  return (
+    <ScrollView
+      ref={scrollRef}
+      bounces={false}
+      onLayout={revealPlayer}
+      onContentSizeChange={revealPlayer}
+      style={styles.stage}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 function SharedPlayer({ roomId }: { roomId: string }): ReactElement | null {
@@ -82,12 +103,12 @@ export function LiveRoom({ roomId }: { roomId: string }): ReactElement {
     <>
       <RoomHeader />
       <PausableArea>
-        <ScrollView style={styles.stage} bounces={false}>
+        <Stage>
           <SeatGrid />
           <RoomToolbar />
           <PinnedNotice />
           <SharedPlayer roomId={roomId} />
-        </ScrollView>
+        </Stage>
         <View style={styles.chat}>
           <Entrances roomId={roomId} />
           <ChatStrip />
