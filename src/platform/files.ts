@@ -5,6 +5,8 @@ export interface Files {
   saveFile(path: string, source: string | Uint8Array): Promise<void>;
   /** The URI is valid until the app restarts, because iOS moves the directory on an update. */
   getFileUri(path: string): Promise<string>;
+  /** Deletes the file at a local URI, if it exists. */
+  deleteFile(uri: string): Promise<void>;
   /** Deletes the directory with its content, if it exists. */
   deleteDirectory(path: string): Promise<void>;
 }

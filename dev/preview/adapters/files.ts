@@ -16,6 +16,7 @@ export function createFiles(): Files {
       const response = await caches.match(`/${path}`, { cacheName: CACHE_NAME });
       return response ? URL.createObjectURL(await response.blob()) : `blob:missing/${path}`;
     },
+    deleteFile: async uri => URL.revokeObjectURL(uri),
     async deleteDirectory(path) {
       const cache = await caches.open(CACHE_NAME);
       for (const request of await cache.keys()) {

@@ -12,6 +12,10 @@ export function createFiles(): Files {
       file.write(bytes);
     },
     getFileUri: async path => new File(Paths.document, path).uri,
+    async deleteFile(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
     async deleteDirectory(path) {
       const directory = new Directory(Paths.document, path);
       if (directory.exists) directory.delete();

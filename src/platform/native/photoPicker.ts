@@ -3,6 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { PHOTO_MAX_EDGE } from '@diwan/contract';
 
+import { getPlatform } from '..';
 import type { LocalPhoto, PhotoPicker } from '../photoPicker';
 
 const QUALITY = 0.8;
@@ -32,10 +33,15 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
     orderedSelection: true,
   });
   const photos: LocalPhoto[] = [];
-  // One at a time: a decoded 48-megapixel photo takes about 190 MB.
-  for (const { uri, mimeType = '' } of assets?.slice(0, maxCount) ?? []) {
-    const format = TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
-    photos.push(await encodePhoto(uri, format).catch(rejectUnreadablePhoto));
+  try {
+    // One at a time: a decoded 48-megapixel photo takes about 190 MB.
+    for (const { uri, mimeType = '' } of assets?.slice(0, maxCount) ?? []) {
+      const format = TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
+      photos.push(await encodePhoto(uri, format).catch(rejectUnreadablePhoto));
+    }
+  } finally {
+    // These are the picker's copies in the cache directory, which still have their GPS data.
+    for (const { uri } of assets ?? []) await getPlatform().files.deleteFile(uri);
   }
   return photos;
 }

@@ -17,6 +17,7 @@ export function createFiles() {
       savedFiles.set(path, typeof source === 'string' ? await readBytes(source) : source);
     }),
     getFileUri: jest.fn(async (path: string) => DOCUMENT_DIRECTORY + path),
+    deleteFile: jest.fn(async (_uri: string) => {}),
     deleteDirectory: jest.fn(async (path: string) => {
       for (const filePath of savedFiles.keys()) {
         if (filePath.startsWith(`${path}/`)) savedFiles.delete(filePath);
