@@ -15,7 +15,7 @@ export function useRewards(): SWRResponse<Rewards> {
   return useApiQuery(rewardRoutes.getRewards, {});
 }
 
-function refetchRewards(): void {
+export function refetchRewards(): void {
   void refetchQueries(rewardRoutes.getRewards);
 }
 

@@ -1,4 +1,8 @@
 import type { AppFeature } from '../../navigation/AppFeature';
 import { PurchaseSync } from './PurchaseSync';
+import { ShopScreen } from './ShopScreen';
 
-export const shopFeature: AppFeature = { Runtime: PurchaseSync };
+export const shopFeature: AppFeature = {
+  Runtime: PurchaseSync,
+  screens: { Shop: { component: ShopScreen } },
+};
