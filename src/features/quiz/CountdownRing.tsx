@@ -35,16 +35,33 @@ export function CountdownRing({ deadline }: { deadline: number }): ReactElement 
     elapsedFraction.set(1 - remainingMs / QUIZ_TIME_LIMIT_MS);
     // The ring carries information: with reduced motion it must not jump to its end.
     const reduceMotion = ReduceMotion.Never;
-    elapsedFraction.set(withTiming(1, { duration: remainingMs, easing: Easing.linear, reduceMotion }));
+    elapsedFraction.set(
+      withTiming(1, { duration: remainingMs, easing: Easing.linear, reduceMotion }),
+    );
   }, [deadline, elapsedFraction]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * elapsedFraction.get(),
   }));
 
   return (
-    <View accessible role="timer" aria-label={t('quiz.secondsLeft', { seconds })} style={styles.timer}>
-      <Svg viewBox="0 0 48 48" style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
-        <Circle cx={24} cy={24} r={RADIUS} fill={color.scrim} stroke={color.glass} strokeWidth={4} />
+    <View
+      accessible
+      role="timer"
+      aria-label={t('quiz.secondsLeft', { seconds })}
+      style={styles.timer}
+    >
+      <Svg
+        viewBox="0 0 48 48"
+        style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}
+      >
+        <Circle
+          cx={24}
+          cy={24}
+          r={RADIUS}
+          fill={color.scrim}
+          stroke={color.glass}
+          strokeWidth={4}
+        />
         <AnimatedCircle
           cx={24}
           cy={24}

@@ -97,16 +97,23 @@ export function QuizQuestionView(props: QuizQuestionViewProps): ReactElement {
         <Row gap="xs" style={styles.topicRow}>
           <Row gap="xxs" isFlexible style={styles.wrap}>
             <Pill tone="glass" label={t(`quiz.topics.${question.topic}`)} />
-            {question.region && <Pill tone="glass" label={t(`common.regions.${question.region}`)} />}
+            {question.region && (
+              <Pill tone="glass" label={t(`common.regions.${question.region}`)} />
+            )}
           </Row>
           {turn.pressedOptionIndex === undefined && <CountdownRing deadline={turn.deadline} />}
         </Row>
         <Column style={styles.fill}>
-          <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} color="onArt">
+          <Text
+            testID="quiz-question"
+            role="heading"
+            variant={isCompact ? 'subheading' : 'heading'}
+            color="onArt"
+          >
             {question.text}
           </Text>
         </Column>
-        <Column testID="quiz-options" gap="xs">
+        <Column gap="xs">
           {question.options.map((text, index) => (
             <OptionButton
               key={text}

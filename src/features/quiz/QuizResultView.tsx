@@ -5,7 +5,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Star from 'lucide-react-native/icons/star';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { QUIZ_POINTS_PER_CORRECT_ANSWER, QUIZ_QUESTION_COUNT, type QuizResult } from '@diwan/contract';
+import {
+  QUIZ_POINTS_PER_CORRECT_ANSWER,
+  QUIZ_QUESTION_COUNT,
+  type QuizResult,
+} from '@diwan/contract';
 
 import fanfareSound from '../../../assets/sounds/rewards/fanfare.mp3';
 import { useIsOffline } from '../../api';
@@ -122,7 +126,10 @@ export function QuizResultView({ game, turns, result }: QuizResultViewProps): Re
               value={t('quiz.gain', { value: awardedPoints })}
               label={t('quiz.result.points')}
             />
-            <Statistic value={formatNumber(result.monthlyBestScore)} label={t('quiz.result.best')} />
+            <Statistic
+              value={formatNumber(result.monthlyBestScore)}
+              label={t('quiz.result.best')}
+            />
           </Row>
           {isCapped && (
             <Text variant="label" color="onArtMuted" align="center">

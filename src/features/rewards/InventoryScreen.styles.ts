@@ -7,7 +7,5 @@ export const useStyles = createStyles(theme => ({
   list: { gap: theme.spacing.md, padding: theme.spacing.md, paddingTop: theme.spacing.sm },
   footer: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.sm },
   preview: { borderRadius: theme.radius.card, backgroundColor: theme.roomTint, overflow: 'hidden' },
-  previewScrim: { backgroundColor: theme.color.scrim, opacity: 0.5 },
-  entrance: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'none' },
-  replayButton: { position: 'absolute', bottom: theme.spacing.xs, end: theme.spacing.xs },
+  previewScrim: { ...StyleSheet.absoluteFill, backgroundColor: theme.color.scrim, opacity: 0.7 },
 }));

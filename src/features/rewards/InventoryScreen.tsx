@@ -90,7 +90,10 @@ function InventoryContent({ ownedItemIds, initialItem }: InventoryContentProps):
       <Column gap="sm" style={styles.top}>
         <InventoryPreview item={selectedItem} />
         <SegmentedControl
-          options={ITEM_TYPES.map(value => ({ value, label: t(`rewards.inventory.tabs.${value}`) }))}
+          options={ITEM_TYPES.map(value => ({
+            value,
+            label: t(`rewards.inventory.tabs.${value}`),
+          }))}
           value={selectedItem.type}
           onChange={type => setSelectedItem(getDefaultItem(type))}
         />

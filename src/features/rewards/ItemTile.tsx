@@ -52,7 +52,11 @@ export function ItemTile({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <Pressable label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.body}>
+      <Pressable
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.body}
+      >
         <View style={[styles.preview, isLocked && styles.lockedPreview]}>
           <ItemPreview item={item} size={72} />
         </View>

@@ -65,7 +65,10 @@ function BalanceSummary(): ReactElement | null {
         </Row>
         <View style={styles.capTrack}>
           <View
-            style={[styles.capFill, { width: `${(gamePointsToday / DAILY_GAME_POINTS_CAP) * 100}%` }]}
+            style={[
+              styles.capFill,
+              { width: `${(gamePointsToday / DAILY_GAME_POINTS_CAP) * 100}%` },
+            ]}
           />
         </View>
       </Column>

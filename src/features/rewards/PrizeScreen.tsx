@@ -100,7 +100,11 @@ export function PrizeScreen({ navigation, route }: ScreenProps<'Prize'>): ReactE
             hasBox={item !== undefined}
             isRevealed={isRevealed}
           >
-            {item ? <ItemPreview item={item} size={stageSize * 0.72} /> : <Coin size={stageSize / 2} />}
+            {item ? (
+              <ItemPreview item={item} size={stageSize * 0.72} />
+            ) : (
+              <Coin size={stageSize / 2} />
+            )}
           </PrizeStage>
         </Column>
         {/* Laid out from the start, so that the reveal does not move the stage. */}
@@ -108,7 +112,11 @@ export function PrizeScreen({ navigation, route }: ScreenProps<'Prize'>): ReactE
           aria-hidden={!isRevealed}
           gap="md"
           justify="space-between"
-          style={{ flexGrow: 1, opacity: isRevealed ? 1 : 0, pointerEvents: isRevealed ? 'auto' : 'none' }}
+          style={{
+            flexGrow: 1,
+            opacity: isRevealed ? 1 : 0,
+            pointerEvents: isRevealed ? 'auto' : 'none',
+          }}
         >
           <PrizeCaption prize={prize} name={name} />
           <Column gap="xs">

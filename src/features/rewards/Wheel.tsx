@@ -96,7 +96,7 @@ export function Wheel({ size, rotation }: WheelProps): ReactElement {
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Animated.View testID="wheel-disc" style={discStyle}>
+      <Animated.View style={discStyle}>
         <Disc size={size} />
       </Animated.View>
       <View style={[styles.layer, styles.hub]}>

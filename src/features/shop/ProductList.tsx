@@ -50,7 +50,13 @@ export function ProductList({
   return (
     <>
       {adRemoval && (
-        <Column gap="md" padding="md" justify="space-between" align="flex-start" style={styles.hero}>
+        <Column
+          gap="md"
+          padding="md"
+          justify="space-between"
+          align="flex-start"
+          style={styles.hero}
+        >
           <Scene name="lake" />
           <View style={styles.heroScrim} />
           <Column gap="xxs">

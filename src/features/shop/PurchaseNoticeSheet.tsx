@@ -35,7 +35,11 @@ export function PurchaseNoticeSheet({
         icon={NOTICE_ICONS[notice]}
         title={title}
         message={t(`shop.notices.${notice}.message`)}
-        action={{ label: t('common.done'), onPress: props.onClose, style: { alignSelf: 'stretch' } }}
+        action={{
+          label: t('common.done'),
+          onPress: props.onClose,
+          style: { alignSelf: 'stretch' },
+        }}
       />
     </BottomSheet>
   );

@@ -50,7 +50,8 @@ function Catalog({ products }: { products: StoreProduct[] }): ReactElement {
   const ownedItemIds = rewardsQuery.data?.ownedItemIds;
   if (!purchasedIds || !ownedItemIds) {
     const error = purchasesQuery.error ?? rewardsQuery.error;
-    const refetchOwnership = (): unknown => Promise.all([purchasesQuery.mutate(), rewardsQuery.mutate()]);
+    const refetchOwnership = (): unknown =>
+      Promise.all([purchasesQuery.mutate(), rewardsQuery.mutate()]);
     return error ? <ErrorState error={error} onRetry={refetchOwnership} /> : <ShopSkeleton />;
   }
 

@@ -5,7 +5,13 @@ import { getPlatform } from '../../platform';
 
 /** `undelivered`: the vendor took the payment, but the server has not confirmed the receipt. */
 export type PurchaseNotice =
-  'purchased' | 'pending' | 'cancelled' | 'failed' | 'undelivered' | 'restored' | 'nothingToRestore';
+  | 'purchased'
+  | 'pending'
+  | 'cancelled'
+  | 'failed'
+  | 'undelivered'
+  | 'restored'
+  | 'nothingToRestore';
 
 async function redeemReceipt(receipt: string): Promise<void> {
   const purchases = await callApi(shopRoutes.redeemReceipt, { body: { receipt } });

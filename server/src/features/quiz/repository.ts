@@ -40,7 +40,11 @@ export function listTurns(db: Database, roundId: string): Promise<Turn[]> {
     .execute();
 }
 
-export async function updateTurn(db: Database, turn: Turn, changes: Updateable<Turn>): Promise<void> {
+export async function updateTurn(
+  db: Database,
+  turn: Turn,
+  changes: Updateable<Turn>,
+): Promise<void> {
   await db
     .updateTable('quizTurns')
     .set(changes)

@@ -44,5 +44,7 @@ export function isAnswerInTime(elapsedMs: number): boolean {
 }
 
 export function scoreCorrectAnswer(elapsedMs: number): number {
-  return BASE_SCORE + Math.round((MAX_SPEED_BONUS * getRemainingMs(elapsedMs)) / QUIZ_TIME_LIMIT_MS);
+  return (
+    BASE_SCORE + Math.round((MAX_SPEED_BONUS * getRemainingMs(elapsedMs)) / QUIZ_TIME_LIMIT_MS)
+  );
 }

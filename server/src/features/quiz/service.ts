@@ -89,7 +89,10 @@ async function lockTurn(
   return { turn, question, language: round.language };
 }
 
-export function revealQuestion(context: ServerContext, request: TurnRequest): Promise<QuizQuestion> {
+export function revealQuestion(
+  context: ServerContext,
+  request: TurnRequest,
+): Promise<QuizQuestion> {
   return context.db.transaction().execute(async transaction => {
     const { turn, question, language } = await lockTurn(transaction, request);
     const now = context.clock.getNow();
