@@ -52,7 +52,7 @@ test('two members play through a capture to the win, and meet for a rematch', as
   const path = `ludo/${matchId}`;
   const [hostPage, guestPage] = [
     await openApp({ member: host, path }),
-    await openApp({ member: guest, path }),
+    await openApp({ member: guest, path, reducedMotion: 'no-preference' }),
   ];
   await hostPage.getByText("Hêvî's turn").waitFor();
 

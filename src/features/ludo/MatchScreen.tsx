@@ -28,20 +28,14 @@ import { changeMatch, getOwnStatus } from './queries';
 import { RulesButton } from './RulesButton';
 import { Table } from './table/Table';
 
-const TINT_OPACITIES = [0.92, 0.66, 0.92] as const;
-
 function Backdrop(): ReactElement {
   const { roomTint } = useTheme();
-  const [top, middle, bottom] = TINT_OPACITIES;
+  const edgeColor = addOpacity(roomTint, 0.88);
   return (
     <>
       <Scene name="kilim" />
       <LinearGradient
-        colors={[
-          addOpacity(roomTint, top),
-          addOpacity(roomTint, middle),
-          addOpacity(roomTint, bottom),
-        ]}
+        colors={[edgeColor, addOpacity(roomTint, 0.5), edgeColor]}
         style={StyleSheet.absoluteFill}
       />
     </>

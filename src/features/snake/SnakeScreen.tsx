@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import Flag from 'lucide-react-native/icons/flag';
@@ -17,10 +17,11 @@ import { joinArena, leaveArena, useSnakeRun } from './useSnakeRun';
 
 const TABS: SnakeTab[] = ['arena', 'leaderboard'];
 
-export function SnakeScreen({ route }: ScreenProps<'SnakeArena'>): ReactElement {
+export function SnakeScreen({ route, navigation }: ScreenProps<'SnakeArena'>): ReactElement {
   const { t } = useTranslation();
   const { spacing } = useTheme();
-  const [tab, setTab] = useState(route.params?.tab ?? 'arena');
+  const tab = route.params?.tab ?? 'arena';
+  const setTab = (nextTab: SnakeTab): void => navigation.setParams({ tab: nextTab });
   const { run, dismissRun } = useSnakeRun();
   const [startRun, isStarting] = useAsyncAction(joinArena);
   const playButton = {

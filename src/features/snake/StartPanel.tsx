@@ -9,6 +9,7 @@ import { SNAKE_FOOD_SCORES } from '@diwan/contract';
 import { Button, Card, Column, Note, Row, Text, type ButtonProps } from '../../components';
 import { formatNumber, useTranslation } from '../../locale';
 import { FoodImage } from './arena/shapes';
+import { TopSnakesCard } from './leaderboard/TopSnakesCard';
 import { SnakeBanner } from './SnakeBanner';
 
 const FOOD_KINDS = ['fruit', 'star'] as const;
@@ -36,6 +37,7 @@ export function StartPanel({
             ))}
           </Row>
           <Note icon={Pointer} message={t('snake.guide.rules')} />
+          <TopSnakesCard />
         </Column>
       </ScrollView>
       <Column padding="md">

@@ -59,7 +59,7 @@ export function MatchResult({
   }
   return (
     <ResultOverlay isCelebrating={hasWon}>
-      <Column gap="xs" align="center">
+      <Column gap="sm" align="center">
         <Icon icon={Crown} size={32} color="gold" isFilled />
         <PlayerAvatar match={match} seat={winner} size={72} />
         <Text role="heading" variant="title" align="center">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import {
   getLudoTokens,
@@ -87,8 +88,14 @@ export function Table({
           );
         }}
       </BoardArea>
-      <TurnBar match={match} playback={playback} canAct={canAct} />
-      {isOver && !frame && <MatchResult match={match} board={board} />}
+      {isOver && !frame ? (
+        <>
+          <View style={[styles.turnBar, styles.hidden]} />
+          <MatchResult match={match} board={board} />
+        </>
+      ) : (
+        <TurnBar match={match} playback={playback} canAct={canAct} />
+      )}
     </Column>
   );
 }

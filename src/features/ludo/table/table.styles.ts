@@ -53,6 +53,7 @@ export const useStyles = createStyles(theme => ({
     borderColor: theme.color.glass,
     backgroundColor: theme.color.scrim,
   },
+  hidden: { opacity: 0 },
   ownTurnBar: { borderColor: theme.color.gold },
   rollButton: { position: 'absolute', inset: 0 },
 }));

@@ -29,21 +29,17 @@ function getSwipeDirection(distanceX: number, distanceY: number): SnakeDirection
 
 /** Turns as soon as the finger has moved far enough, and again at each bend of the same stroke. */
 function createSwipeGesture(): PanGesture {
-  let anchor = { x: 0, y: 0 };
-  let lastDirection: SnakeDirection | undefined;
+  // An object, because the worklets plugin gives each callback its own copy of a captured variable.
+  const stroke: { x: number; y: number; direction?: SnakeDirection } = { x: 0, y: 0 };
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
-    .onBegin(({ x, y }) => {
-      anchor = { x, y };
-      lastDirection = undefined;
-    })
+    .onBegin(({ x, y }) => Object.assign(stroke, { x, y, direction: undefined }))
     .onUpdate(({ x, y }) => {
-      if (Math.hypot(x - anchor.x, y - anchor.y) < SWIPE_DISTANCE) return;
-      const direction = getSwipeDirection(x - anchor.x, y - anchor.y);
-      if (direction !== lastDirection) turnSnake(direction);
-      anchor = { x, y };
-      lastDirection = direction;
+      if (Math.hypot(x - stroke.x, y - stroke.y) < SWIPE_DISTANCE) return;
+      const direction = getSwipeDirection(x - stroke.x, y - stroke.y);
+      if (direction !== stroke.direction) turnSnake(direction);
+      Object.assign(stroke, { x, y, direction });
     });
 }
 
