@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-function findChromium() {
+function findChromium(): string {
   const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
   const executablePath = candidates
     .map(name => name && which.sync(name, { nothrow: true }))
@@ -11,7 +11,7 @@ function findChromium() {
   return executablePath;
 }
 
-export default defineConfig({
+export default defineConfig<{ isJanusUsed: boolean }>({
   globalSetup: './test/support/setUpTemplateDatabase.ts',
   timeout: 150_000,
   expect: { timeout: 20_000 },
@@ -34,6 +34,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'test/acceptance' },
+    {
+      // `npm run test:janus` runs this project in a network namespace.
+      name: 'janus',
+      testDir: 'test',
+      testMatch: ['acceptance/voice*.spec.ts', 'janus/*.spec.ts'],
+      use: { isJanusUsed: true },
+    },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
 });
