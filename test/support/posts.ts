@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { peopleRoutes, postRoutes, storyRoutes } from '@diwan/contract';
+import { postRoutes, storyRoutes } from '@diwan/contract';
 
 import type { ApiClient } from '../../dev/server/ApiClient';
+import { followMember } from './people';
 import { uploadPhoto } from './photos';
-import type { TestMember } from './TestMember';
 import type { TestServer } from './TestServer';
 
 export async function createPost(author: ApiClient, text = 'Silav', photoCount = 0) {
@@ -29,10 +29,6 @@ export function createTextStory(author: ApiClient, text = 'Rojbaş') {
 export async function createPhotoStory(author: ApiClient) {
   const { id: mediaId } = await uploadPhoto(author, 'story');
   return author.call(storyRoutes.create, { body: { idempotencyKey: randomUUID(), mediaId } });
-}
-
-export function followMember(follower: ApiClient, followee: Pick<TestMember, 'id'>) {
-  return follower.call(peopleRoutes.follow, { params: { userId: followee.id } });
 }
 
 export async function createAuthorWithFollower(server: TestServer) {

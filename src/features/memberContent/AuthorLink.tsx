@@ -19,10 +19,11 @@ export function AuthorLink({
   createdAt: string | number;
 }): ReactElement {
   const navigation = useNavigation();
-  const { isRtl } = useTheme();
+  const { isRtl, spacing } = useTheme();
   const age = formatAge(createdAt, useNow(AGE_REFRESH_MS));
   return (
-    <Column isFlexible>
+    // The row leaves room for a frame, which here extends into the screen's margin.
+    <Column isFlexible style={{ marginStart: -spacing.xs }}>
       <UserRow
         user={author}
         isFlush

@@ -24,6 +24,7 @@ import {
 } from '../../components';
 import { useTranslation } from '../../locale';
 import { ActivityButton } from '../activity';
+import { AdCard } from '../shop';
 import { StoryStrip } from '../stories';
 import { FeedPrompt } from './FeedPrompt';
 import { COMPOSE_BUTTON_SIZE, useStyles } from './FeedScreen.styles';
@@ -32,6 +33,17 @@ import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
 import { QueuedPosts } from './QueuedPosts';
 import { useHasNewPosts } from './useHasNewPosts';
+
+const POSTS_PER_AD = 10;
+
+function renderPost({ item, index }: { item: Post; index: number }): ReactElement {
+  return (
+    <>
+      <PostCard post={item} />
+      {(index + 1) % POSTS_PER_AD === 0 && <AdCard placement="feed" />}
+    </>
+  );
+}
 
 function FeedActions(): ReactElement {
   const { t } = useTranslation();
@@ -83,7 +95,7 @@ export function FeedScreen(): ReactElement {
           query={query}
           keyExtractor={post => post.id}
           getItemType={post => post.photos.length}
-          renderItem={({ item }) => <PostCard post={item} />}
+          renderItem={renderPost}
           ListHeaderComponent={
             <>
               <StoryStrip />

@@ -69,6 +69,7 @@ export function usePostDraft(): PostDraft {
       for (const photo of localPhotos) {
         const id = createIdempotencyKey();
         await files.saveFile(getPhotoPath(userId, id), photo.uri);
+        await files.deleteFile(photo.uri);
         const uri = await files.getFileUri(getPhotoPath(userId, id));
         updatePhotos(photos => [...photos, { ...photo, id, uri }]);
       }

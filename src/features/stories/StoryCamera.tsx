@@ -33,7 +33,10 @@ export function StoryCamera({ onCapture, onClose }: StoryCameraProps): ReactElem
   const [takePhoto, isCapturing] = useAsyncAction(async () => {
     playTapHaptic();
     const picture = await cameraRef.current?.takePictureAsync();
-    if (picture) onCapture(await getPlatform().photoPicker.preparePhoto(picture.uri));
+    if (!picture) return;
+    const { photoPicker, files } = getPlatform();
+    onCapture(await photoPicker.preparePhoto(picture.uri));
+    await files.deleteFile(picture.uri);
   });
 
   function handleMountError(): void {

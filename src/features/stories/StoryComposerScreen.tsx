@@ -63,6 +63,7 @@ function StoryComposer(): ReactElement {
       ...(photo ? { payload: null, files: [photo.uri] } : { payload: { text, colorIndex } }),
     });
     setIsPublished(true);
+    if (photo) await getPlatform().files.deleteFile(photo.uri);
   });
   useDiscardGuard(!isPublished && (text !== '' || photo !== undefined));
   useEffect(() => {

@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -11,6 +10,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { useIsAppActive } from '../../components';
+
 /** Counts down while `isRunning` and the screen is in view. Returns the elapsed fraction. */
 export function useStoryTimer(
   durationMs: number,
@@ -20,15 +21,8 @@ export function useStoryTimer(
   const progress = useSharedValue(0);
   const remainingMs = useRef(durationMs);
   const finish = useEffectEvent(onFinish);
-  const [isAppActive, setIsAppActive] = useState(true);
+  const isAppActive = useIsAppActive();
   const isCounting = useIsFocused() && isAppActive && isRunning;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      setIsAppActive(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
 
   useEffect(() => {
     if (!isCounting) return;

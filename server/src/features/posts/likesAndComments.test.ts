@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import {
-  activityRoutes,
   COMMENT_MAX_LENGTH,
   peopleRoutes,
   postCommands,
@@ -12,6 +11,7 @@ import {
 } from '@diwan/contract';
 
 import { setCommentHidden } from '.';
+import { createMembers, listActivities } from '../../../../test/support/people';
 import {
   createAuthorWithFollower,
   createComment,
@@ -27,11 +27,8 @@ async function createScenario() {
   return { author, follower, postId, input: { params: { postId }, query: {} } };
 }
 
-const createMembers = count =>
-  Promise.all(Array.from({ length: count }, () => server.createMember()));
-
 async function listPostActivities(member, postId) {
-  const { items } = await member.call(activityRoutes.listActivities, { query: {} });
+  const items = await listActivities(member);
   return items.filter(activity => activity.resourceId === postId).map(activity => activity.type);
 }
 
@@ -45,7 +42,7 @@ test('a repeated like counts once', async () => {
 
 test('counts equal the rows after concurrent likes, unlikes, comments and deletions', async () => {
   const { author, postId, input } = await createScenario();
-  const members = await createMembers(12);
+  const members = await createMembers(server, 12);
 
   await Promise.all(
     members.flatMap((member, index) => [
@@ -68,7 +65,7 @@ test('counts equal the rows after concurrent likes, unlikes, comments and deleti
 
 test('likes and comments that race with a deletion succeed or find no post', async () => {
   const { author, postId, input } = await createScenario();
-  const members = await createMembers(6);
+  const members = await createMembers(server, 6);
   await Promise.all(members.map(member => member.call(postRoutes.like, input)));
 
   const results = await Promise.allSettled([

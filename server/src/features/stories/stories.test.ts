@@ -5,12 +5,12 @@ import { expect, test } from 'vitest';
 import { PAGE_SIZE, STORY_LIFETIME_MS, storyEvents, storyRoutes } from '@diwan/contract';
 
 import { setStoryHidden } from '.';
+import { followMember } from '../../../../test/support/people';
 import { requestMedia, uploadPhoto } from '../../../../test/support/photos';
 import {
   createAuthorWithFollower,
   createPhotoStory,
   createTextStory,
-  followMember,
 } from '../../../../test/support/posts';
 import { useTestServer } from '../../../../test/support/useTestServer';
 import { purgeExpiredStories } from './service';
