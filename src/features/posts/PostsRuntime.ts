@@ -4,11 +4,14 @@ import { postEvents, postRoutes, userEvents } from '@diwan/contract';
 
 import {
   callApi,
+  hasErrorCode,
   refetchQueries,
   registerAccountCleanup,
   subscribeToConnect,
   useSocketEvent,
 } from '../../api';
+import { showToast } from '../../components';
+import { useTranslation } from '../../locale';
 import { subscribeToBlock } from '../people';
 import { commentOutbox, postOutbox } from './postActions';
 import {
@@ -23,6 +26,8 @@ import { deleteDraftPhotos } from './usePostDraft';
 import { restoreSubscriptions } from './usePostSubscription';
 
 export function PostsRuntime(): null {
+  const { t } = useTranslation();
+
   postOutbox.useSender(async ({ id, payload }, { uploadFiles }) => {
     const mediaIds = (await uploadFiles('post')).map(media => media.id);
     addCachedPost(
@@ -31,13 +36,15 @@ export function PostsRuntime(): null {
       }),
     );
   });
-  commentOutbox.useSender(async ({ id, lane, payload }) => {
-    addCachedComment(
-      await callApi(postRoutes.createComment, {
-        params: { postId: lane },
-        body: { idempotencyKey: id, text: payload.text },
-      }),
-    );
+  commentOutbox.useSender(async ({ id, lane: postId, payload }) => {
+    const body = { idempotencyKey: id, text: payload.text };
+    try {
+      addCachedComment(await callApi(postRoutes.createComment, { params: { postId }, body }));
+    } catch (error) {
+      if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
+      // Without the post, no screen could show the comment as not sent.
+      showToast(t('posts.comments.postGone'), { isError: true });
+    }
   });
 
   useSocketEvent(postEvents.removed, ({ postId }) => removeCachedPost(postId));

@@ -5,6 +5,7 @@ import { peopleEvents, postEvents, postRoutes, type Post } from '@diwan/contract
 import { callApi, refetchQueries, useSocketEvent } from '../../api';
 import { useAccount } from '../../store';
 import { subscribeToBlock } from '../people';
+import { postOutbox } from './postActions';
 
 interface NewPost {
   postId: string;
@@ -29,7 +30,9 @@ export function useHasNewPosts(feedPosts: Post[] | undefined): boolean {
   }
 
   useSocketEvent(postEvents.created, post => {
-    if (post.authorId !== userId) addPost(post);
+    // This device lists its own post as soon as the response arrives.
+    const isSentHere = post.authorId === userId && postOutbox.getItems().length > 0;
+    if (!isSentHere) addPost(post);
   });
   useSocketEvent(postEvents.removed, ({ postId }) =>
     setNewestByAuthor(posts => posts.filter(post => post.postId !== postId)),

@@ -27,7 +27,7 @@ import type { LocalPhoto } from '../../platform/photoPicker';
 import { DarkTheme, useTheme } from '../../theme';
 import { SuspensionNotice, useIsSuspended } from '../memberContent';
 import { ColorPicker } from './ColorPicker';
-import { getStoryFontStyle, StoryBackground } from './StoryBackground';
+import { getStoryFontStyle, getStoryPhotoFit, StoryBackground } from './StoryBackground';
 import { STORY_LANE, storyOutbox } from './storyCache';
 import { StoryCamera } from './StoryCamera';
 import { useStyles } from './StoryComposerScreen.styles';
@@ -127,7 +127,7 @@ function StoryComposer(): ReactElement {
           <>
             <Image
               source={{ uri: photo.uri }}
-              contentFit="contain"
+              contentFit={getStoryPhotoFit(photo)}
               accessibilityLabel={t('stories.photo')}
               style={StyleSheet.absoluteFill}
             />

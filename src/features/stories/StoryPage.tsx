@@ -27,7 +27,7 @@ import { useTheme } from '../../theme';
 import { ContentMenu, HiddenLabel } from '../memberContent';
 import type { StoryPosition } from './playback';
 import { markStorySeen } from './seenStories';
-import { getStoryFontStyle, StoryBackground } from './StoryBackground';
+import { getStoryFontStyle, getStoryPhotoFit, StoryBackground } from './StoryBackground';
 import { deleteStory } from './storyCache';
 import { useStyles } from './StoryPage.styles';
 import { StoryProgress } from './StoryProgress';
@@ -53,16 +53,16 @@ function StoryContent({
   const photoUrl = photo?.url;
   const source = useMemo(() => photoUrl && getMediaSource(photoUrl, 'full'), [photoUrl]);
 
-  return source ? (
+  return photo ? (
     <Image
       source={source}
       // A story must not outlive its 24 hours in the disk cache.
       cachePolicy="memory"
-      contentFit="contain"
+      contentFit={getStoryPhotoFit(photo)}
       accessibilityLabel={t('stories.photo')}
       onLoad={() => onStatusChange('loaded')}
       onError={() => onStatusChange('failed')}
-      style={[StyleSheet.absoluteFill, { backgroundColor: photo?.placeholderColor ?? undefined }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: photo.placeholderColor ?? undefined }]}
     />
   ) : (
     <>

@@ -44,7 +44,8 @@ async function queryPosts(
         SELECT coalesce(json_agg(${selectMedia()} ORDER BY position), '[]')
         FROM post_photos JOIN media ON media.id = media_id WHERE post_id = posts.id
       )`.as('photos'),
-      sql<boolean>`EXISTS (SELECT FROM likes WHERE user_id = ${viewerId} AND post_id = posts.id)`.as(
+      // With EXISTS, the planner may load every like of the viewer into a hash table.
+      sql<boolean>`(SELECT id FROM likes WHERE user_id = ${viewerId} AND post_id = posts.id) IS NOT NULL`.as(
         'isLiked',
       ),
     ])
@@ -55,23 +56,22 @@ async function queryPosts(
   return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-/** A page can hold posts only by the viewer and by the page of authors who posted most recently. */
-export function listFeedPosts(db: Database, viewerId: string, cursor = MAX_ID): Promise<Post[]> {
+/** Merges the newest posts of `authorIds`, a query of one column that is responsible for visibility. */
+function listPostsByAuthors(
+  db: Database,
+  viewerId: string,
+  authorIds: RawBuilder<unknown>,
+  cursor: string,
+): Promise<Post[]> {
   const limit = sql.lit(PAGE_QUERY_LIMIT);
-  const recentAuthors = selectRecentAuthors({
-    viewerId,
-    table: 'posts',
-    condition: sql`item.id < ${cursor}`,
-  });
   return queryPosts(
     db,
     viewerId,
     sql`posts.id = ANY (ARRAY(
       SELECT candidate.id
-      FROM (SELECT author_id FROM (${recentAuthors}) followed UNION ALL SELECT ${viewerId}::uuid) author,
-      LATERAL (
+      FROM (${authorIds}) author (id), LATERAL (
         SELECT id FROM posts
-        WHERE author_id = author.author_id AND id < ${cursor} AND (NOT hidden OR author_id = ${viewerId})
+        WHERE author_id = author.id AND id < ${cursor} AND (NOT hidden OR author_id = ${viewerId})
         ORDER BY id DESC LIMIT ${limit}
       ) candidate
       ORDER BY candidate.id DESC LIMIT ${limit}
@@ -79,17 +79,25 @@ export function listFeedPosts(db: Database, viewerId: string, cursor = MAX_ID): 
   );
 }
 
+/** A page can hold posts only by the viewer and by the page of authors who posted most recently. */
+export function listFeedPosts(db: Database, viewerId: string, cursor = MAX_ID): Promise<Post[]> {
+  const recentAuthors = selectRecentAuthors({
+    viewerId,
+    table: 'posts',
+    condition: sql`item.id < ${cursor}`,
+  });
+  const authorIds = sql`SELECT author_id FROM (${recentAuthors}) followed UNION ALL SELECT ${viewerId}::uuid`;
+  return listPostsByAuthors(db, viewerId, authorIds, cursor);
+}
+
+/** The caller checks that the viewer may see the author's profile. */
 export function listAuthorPosts(
   db: Database,
   viewerId: string,
   authorId: string,
   cursor = MAX_ID,
 ): Promise<Post[]> {
-  return queryPosts(
-    db,
-    viewerId,
-    sql`posts.author_id = ${authorId} AND posts.id < ${cursor} AND ${isPostVisibleTo(viewerId)}`,
-  );
+  return listPostsByAuthors(db, viewerId, sql`SELECT ${authorId}::uuid`, cursor);
 }
 
 export async function findPost(
