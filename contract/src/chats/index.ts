@@ -1,1 +1,10 @@
+export * from './backups';
+export * from './conversationId';
+export * from './crypto/attachments';
+export * from './crypto/keyringBackup';
+export * from './crypto/messages';
+export * from './crypto/safetyNumber';
+export { createKeyPair, encodeBase64, type KeyPair, type Sodium } from './crypto/sodium';
 export * from './errors';
+export * from './routes';
+export * from './schemas';

@@ -1,1 +1,3 @@
+export { getConversationId } from './conversationService';
+export { eraseSentMessages, purgeOrphanedConversations } from './erasureService';
 export { registerChats } from './register';
