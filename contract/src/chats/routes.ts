@@ -64,7 +64,12 @@ export const chatRoutes = {
     path: '/conversations/:conversationId/messages',
     access: 'member',
     params: conversationParamsSchema,
-    query: z.object({ cursor: z.string().regex(/^\d{1,9}$/).optional() }),
+    query: z.object({
+      cursor: z
+        .string()
+        .regex(/^\d{1,9}$/)
+        .optional(),
+    }),
     response: createPageSchema(directMessageSchema),
   }),
   sendMessage: defineRoute({
@@ -107,6 +112,6 @@ export const chatEvents = {
   conversationUpdated: defineEvent<{ conversation: Conversation; unreadConversationCount: number }>(
     'conversation.updated',
   ),
-  /** A contact replaced their key, deleted their account or erased their messages. */
+  /** A contact was unblocked, replaced their key, deleted their account or erased their messages. */
   conversationsInvalidated: defineEvent<Record<string, never>>('conversations.invalidated'),
 };

@@ -1,3 +1,3 @@
 export { chatsFeature } from './feature';
-export { ChatsScreen } from './ChatsScreen';
+export { ChatsScreen } from './list/ChatsScreen';
 export { useUnreadChatCount } from './useUnreadChatCount';

@@ -1,3 +1,5 @@
 export interface ChatsRoutes {
-  Conversation: { userId: string };
+  /** `conversationId` is for the history with a deleted account, which has no user id. */
+  Conversation: { userId: string } | { conversationId: string };
+  SafetyNumber: { userId: string };
 }

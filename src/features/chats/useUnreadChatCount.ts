@@ -1,3 +1,8 @@
+import { chatRoutes } from '@diwan/contract';
+
+import { useApiQuery } from '../../api';
+
+/** The number of conversations with an unread message. */
 export function useUnreadChatCount(): number {
-  return 0;
+  return useApiQuery(chatRoutes.countUnread, {}).data?.unreadConversationCount ?? 0;
 }

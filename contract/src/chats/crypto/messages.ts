@@ -29,7 +29,11 @@ const secretSchema = z.object({ key: z.string(), nonce: z.string() });
 const contentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('text'),
-    text: createTextSchema({ minLength: 1, maxLength: DIRECT_MESSAGE_MAX_LENGTH, isMultiline: true }),
+    text: createTextSchema({
+      minLength: 1,
+      maxLength: DIRECT_MESSAGE_MAX_LENGTH,
+      isMultiline: true,
+    }),
   }),
   z.object({
     kind: z.literal('photo'),

@@ -20,7 +20,11 @@ export interface Sodium {
     secretKey: Uint8Array,
   ): Uint8Array;
   crypto_secretbox_easy(plaintext: Uint8Array, nonce: Uint8Array, key: Uint8Array): Uint8Array;
-  crypto_secretbox_open_easy(ciphertext: Uint8Array, nonce: Uint8Array, key: Uint8Array): Uint8Array;
+  crypto_secretbox_open_easy(
+    ciphertext: Uint8Array,
+    nonce: Uint8Array,
+    key: Uint8Array,
+  ): Uint8Array;
   crypto_pwhash(
     keyLength: number,
     password: Uint8Array,
@@ -65,5 +69,8 @@ export function assertCiphertextLength(ciphertext: Uint8Array): void {
 
 export function createKeyPair(sodium: Sodium): KeyPair {
   const { publicKey, privateKey } = sodium.crypto_box_keypair();
-  return { publicKey: encodeBase64(sodium, publicKey), secretKey: encodeBase64(sodium, privateKey) };
+  return {
+    publicKey: encodeBase64(sodium, publicKey),
+    secretKey: encodeBase64(sodium, privateKey),
+  };
 }

@@ -23,7 +23,10 @@ export async function getConversationPage(
   viewerId: string,
   cursor: string | undefined,
 ): Promise<Page<Conversation>> {
-  const page = buildPage(await listConversations(context.db, viewerId, cursor), row => row.activityId);
+  const page = buildPage(
+    await listConversations(context.db, viewerId, cursor),
+    row => row.activityId,
+  );
   return { ...page, items: page.items.map(row => row.conversation) };
 }
 

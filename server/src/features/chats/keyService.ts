@@ -34,7 +34,10 @@ export function saveBackup(
     });
     const backups = await listBackups(transaction, userId);
     if (backups.length > MAX_BACKUP_COUNT) {
-      throw new AppError('TOO_MANY_BACKUPS', `An account keeps at most ${MAX_BACKUP_COUNT} backups`);
+      throw new AppError(
+        'TOO_MANY_BACKUPS',
+        `An account keeps at most ${MAX_BACKUP_COUNT} backups`,
+      );
     }
     return backups;
   });

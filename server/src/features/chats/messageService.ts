@@ -46,7 +46,10 @@ async function assertMessageAccepted(
     throw new AppError('MESSAGES_NOT_ACCEPTED', 'recipientId does not accept this message');
   }
   if (recipient.publicKey !== recipientKeyId) {
-    throw new AppError('RECIPIENT_KEY_CHANGED', "recipientKeyId is not the recipient's current key");
+    throw new AppError(
+      'RECIPIENT_KEY_CHANGED',
+      "recipientKeyId is not the recipient's current key",
+    );
   }
   const { profile } = await getAccount(transaction, senderId);
   if (profile?.publicKey !== senderKeyId) {
@@ -98,7 +101,8 @@ export async function sendMessage(
     return { message: await insertMessage(transaction, senderId, row), isReplay: false };
   });
 
-  if (!isReplay) await publishNewMessage(context, { senderId, recipientId }, conversationId, message);
+  if (!isReplay)
+    await publishNewMessage(context, { senderId, recipientId }, conversationId, message);
   return message;
 }
 

@@ -1,4 +1,4 @@
-import { chatRoutes, keyRoutes } from '@diwan/contract';
+import { chatEvents, chatRoutes, keyRoutes } from '@diwan/contract';
 
 import type { FeatureHost } from '../../core';
 import {
@@ -31,7 +31,9 @@ function registerConversationRoutes({ context, http }: FeatureHost): void {
     getMessagePage(context, userId, params.conversationId, query.cursor),
   );
   http.handle(chatRoutes.sendMessage, ({ userId, body }) => sendMessage(context, userId, body));
-  http.handle(chatRoutes.deleteMessage, ({ userId, params }) => deleteMessage(context, userId, params));
+  http.handle(chatRoutes.deleteMessage, ({ userId, params }) =>
+    deleteMessage(context, userId, params),
+  );
   http.handle(chatRoutes.listDeletions, ({ userId, query }) =>
     getDeletions(context, userId, query.since),
   );
@@ -64,5 +66,12 @@ export function registerChats(host: FeatureHost): void {
   context.domainEvents.on('accountDeleted', ({ userId }) =>
     invalidatePeerConversations(context, userId),
   );
-  jobs.schedule('purgeOrphanedConversations', '40 3 * * *', () => purgeOrphanedConversations(context));
+  context.domainEvents.on('blockChanged', ({ blockerId, isBlocked }) => {
+    // The app learns of a new block through the people feature.
+    if (!isBlocked)
+      context.realtime.emitToUsers([blockerId], chatEvents.conversationsInvalidated, {});
+  });
+  jobs.schedule('purgeOrphanedConversations', '40 3 * * *', () =>
+    purgeOrphanedConversations(context),
+  );
 }

@@ -165,7 +165,9 @@ export async function advanceReadSequence(
   const lastSequence = sql`(SELECT last_sequence FROM conversations WHERE id = ${conversationId})`;
   await db
     .updateTable('conversationMembers')
-    .set({ lastReadSequence: sql`greatest(last_read_sequence, least(${sequence}, ${lastSequence}))` })
+    .set({
+      lastReadSequence: sql`greatest(last_read_sequence, least(${sequence}, ${lastSequence}))`,
+    })
     .where('conversationId', '=', conversationId)
     .where('userId', '=', userId)
     .execute();
