@@ -5,12 +5,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { chatRoutes } from '@diwan/contract';
 
 import { callApi, useIsConnected, usePagedQuery } from '../../../api';
-import { QueryView, Screen, Skeleton } from '../../../components';
+import { QueryView, Screen, Skeleton, useIsAppActive } from '../../../components';
 import { useTranslation } from '../../../locale';
 import type { ScreenProps } from '../../../navigation/AppFeature';
 import { getMessagesInput } from '../chatCache';
 import { useConversation } from '../conversations';
-import { useIsAppActive } from '../useIsAppActive';
 import { stopVoicePlayback } from '../voice/voicePlayback';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationMenu } from './ConversationMenu';

@@ -2,9 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
 
-import { playTapHaptic, showErrorToast, showToast, usePermission } from '../../../components';
+import {
+  playTapHaptic,
+  showErrorToast,
+  showToast,
+  useIsAppActive,
+  usePermission,
+} from '../../../components';
 import { useTranslation } from '../../../locale';
-import { useIsAppActive } from '../useIsAppActive';
 import { RecordingSession, type RecordedVoice, type RecordingProgress } from './RecordingSession';
 import { stopVoicePlayback } from './voicePlayback';
 
