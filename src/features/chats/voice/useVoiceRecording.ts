@@ -19,6 +19,12 @@ const INITIAL_PROGRESS: RecordingProgress = { durationMs: 0, recentLevels: [], i
 /** `hold` lasts while the finger is down. `handsFree` starts with a tap, and ends with a button. */
 export type RecordingMode = 'hold' | 'handsFree';
 
+interface RecordingAttempt {
+  /** Set once the microphone is open. */
+  session?: RecordingSession;
+  isFinished: boolean;
+}
+
 export interface VoiceRecordingControls {
   /** Null while idle. */
   mode: RecordingMode | null;
@@ -39,7 +45,7 @@ export function useVoiceRecording(
   const [mode, setMode] = useState<RecordingMode | null>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   /** Set from `start` until the microphone is free again. */
-  const attemptRef = useRef<{ session?: RecordingSession; isFinished: boolean } | null>(null);
+  const attemptRef = useRef<RecordingAttempt | null>(null);
 
   useEffect(() => {
     if (!isVisible) attemptRef.current?.session?.releaseMicrophone();
@@ -54,7 +60,7 @@ export function useVoiceRecording(
 
   async function start(initialMode: RecordingMode): Promise<void> {
     if (attemptRef.current) return;
-    const attempt: NonNullable<typeof attemptRef.current> = { isFinished: false };
+    const attempt: RecordingAttempt = { isFinished: false };
     attemptRef.current = attempt;
     try {
       // The finger can lift during the permission dialog, or while the microphone opens.
