@@ -6,7 +6,7 @@ export const useStyles = createStyles(theme => ({
     justifyContent: 'space-between',
   },
   controls: { paddingTop: 72, paddingHorizontal: 20, paddingBottom: theme.spacing.xs },
-  brand: { alignItems: 'center', paddingTop: '10%', paddingHorizontal: theme.spacing.md },
+  brand: { alignItems: 'center', paddingTop: '15%', paddingHorizontal: theme.spacing.md },
   languages: { flexWrap: 'wrap' },
   language: {
     flexBasis: '30%',

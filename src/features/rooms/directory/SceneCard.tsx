@@ -8,7 +8,7 @@ import { Pressable, Scene, type PressableProps } from '../../../components';
 import { useTheme } from '../../../theme';
 import { useStyles } from './cards.styles';
 
-const SCRIM_COLORS = ['rgba(0, 0, 0, 0.62)', 'rgba(0, 0, 0, 0.12)'] as const;
+const SCRIM_COLORS = ['rgba(0, 0, 0, 0.58)', 'rgba(0, 0, 0, 0.46)', 'rgba(0, 0, 0, 0.1)'] as const;
 
 /** A card of art, darkest on the side where its text starts. */
 export function SceneCard({
