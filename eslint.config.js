@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const { readdirSync } = require('node:fs');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', 'playwright.config.ts'];
 
 /** One zone per feature: other features may import only its `index.ts`. */
 function createFeatureZones(featuresDirectory) {
@@ -80,8 +80,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixture callback is named `use`, which is not React's hook.
+    // A Playwright fixture destructures its first parameter, and its callback `use` is not React's hook.
     files: ['test/**', 'server/**', 'bench/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);

@@ -12,7 +12,12 @@ export { ApiError, hasErrorCode } from './ApiError';
 export { configureApi } from './configureApi';
 export { callApi } from './httpClient';
 export { downloadMedia, getMediaSource, uploadMedia } from './media';
-export { refetchQueries, switchQueryCache, updateCachedQueries } from './queryCache';
+export {
+  refetchAllQueries,
+  refetchQueries,
+  switchQueryCache,
+  updateCachedQueries,
+} from './queryCache';
 export {
   isSocketConnected,
   sendCommand,

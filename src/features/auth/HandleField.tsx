@@ -7,6 +7,7 @@ import { normalizeHandle, suggestHandle, userRoutes } from '@diwan/contract';
 import { useApiQuery } from '../../api';
 import { Button, Column, Icon, TextField, useDebouncedValue } from '../../components';
 import { useTranslation } from '../../locale';
+import { useAccount } from '../../store';
 
 interface HandleFieldProps {
   value: string;
@@ -23,8 +24,9 @@ export function HandleField({
   onChange,
 }: HandleFieldProps): ReactElement {
   const { t } = useTranslation();
+  const currentHandle = useAccount().profile?.handle;
   const handle = normalizeHandle(value);
-  const checkedHandle = useDebouncedValue(handle);
+  const checkedHandle = useDebouncedValue(handle === currentHandle ? null : handle);
   const { data } = useApiQuery(
     userRoutes.checkHandle,
     checkedHandle ? { params: { handle: checkedHandle } } : null,

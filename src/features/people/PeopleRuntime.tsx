@@ -1,7 +1,6 @@
 import { peopleEvents, peopleRoutes } from '@diwan/contract';
 
-import { refetchQueries, useSocketEvent } from '../../api';
-import { refetchAllQueries } from '../../api/queryCache';
+import { refetchAllQueries, refetchQueries, useSocketEvent } from '../../api';
 import { useAccount } from '../../store';
 import { applyBlock } from './blocking';
 import { updateCachedPerson } from './peopleCache';
