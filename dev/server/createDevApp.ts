@@ -40,6 +40,10 @@ export async function createDevApp(options: DevAppOptions): Promise<App> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 600,
   });
+  // The plugin's hook runs after the access guard, so it misses the guard's refusals.
+  app.fastify.addHook('onSend', async (request, reply) => {
+    reply.header('access-control-allow-origin', request.headers.origin ?? '*');
+  });
   registerTestLogins(app);
   return app;
 }

@@ -39,6 +39,8 @@ interface Scenario {
 async function waitForRendering(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
+    // A lazy image outside the viewport would never finish decoding.
+    for (const image of document.images) image.loading = 'eager';
     await Promise.allSettled(
       [...document.images].filter(image => image.checkVisibility()).map(image => image.decode()),
     );

@@ -1,3 +1,3 @@
 export { registerMedia } from './register';
 export { selectMedia } from './repository';
-export { attachMedia, deleteBlobs, deleteMedia, uploadMedia } from './service';
+export { attachMedia, deleteBlobs, deleteMedia, readMedia, uploadMedia } from './service';
