@@ -1,4 +1,4 @@
-import { storyEvents, storyRoutes } from '@diwan/contract';
+import { storyRoutes } from '@diwan/contract';
 
 import type { FeatureHost } from '../../core';
 import { canReadStoryPhoto } from './repository';
