@@ -1,1 +1,5 @@
-export const EVENTS_ERROR_STATUSES = {} as const;
+export const EVENTS_ERROR_STATUSES = {
+  EVENT_START_PAST: 400,
+  EVENT_START_TOO_LATE: 400,
+  EVENT_CLOSED: 409,
+} as const;

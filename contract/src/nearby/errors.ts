@@ -1,1 +1,4 @@
-export const NEARBY_ERROR_STATUSES = {} as const;
+export const NEARBY_ERROR_STATUSES = {
+  LOCATION_REQUIRED: 409,
+  LOCATION_OUTDATED: 409,
+} as const;

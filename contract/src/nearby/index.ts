@@ -1,1 +1,3 @@
+export * from '../geo';
 export * from './errors';
+export * from './routes';

@@ -1,1 +1,2 @@
 export { registerEvents } from './register';
+export { findReportableEvent, setEventHidden } from './service';

@@ -1,1 +1,2 @@
 export { registerNearby } from './register';
+export { isWithinRadius } from './sphere';
