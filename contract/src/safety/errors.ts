@@ -1,1 +1,1 @@
-export const SAFETY_ERROR_STATUSES = {} as const;
+export const SAFETY_ERROR_STATUSES = { STAFF_PROTECTED: 403, ALREADY_REVIEWED: 409 } as const;

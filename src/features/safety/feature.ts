@@ -1,3 +1,6 @@
-import type { AppFeature } from '../../navigation/AppFeature';
+import { SHEET_SCREEN_OPTIONS, type AppFeature } from '../../navigation/AppFeature';
+import { ReportScreen } from './report/ReportScreen';
 
-export const safetyFeature: AppFeature = {};
+export const safetyFeature: AppFeature = {
+  screens: { Report: { component: ReportScreen, options: SHEET_SCREEN_OPTIONS } },
+};

@@ -1,8 +1,9 @@
+import type { ReportAttachment, ReportTargetType } from '@diwan/contract';
+
+export type AttachableMessage = ReportAttachment & { id: string };
+
 export interface SafetyRoutes {
   /** `attachments` are decrypted messages that the reporter may choose to include. */
-  Report: {
-    targetType: 'user' | 'post' | 'story' | 'comment' | 'roomMessage' | 'room' | 'event';
-    targetId: string;
-    attachments?: { id: string; text: string; sentAt: string }[];
-  };
+  Report: { targetType: ReportTargetType; targetId: string; attachments?: AttachableMessage[] };
+  ReviewConsole: undefined;
 }

@@ -8,6 +8,7 @@ import {
 
 import { AppError, hashWithServerSecret, type ServerContext } from '../../core';
 import { findOrCreateAccountId } from '../users';
+import { assertAddressNotDeleted } from './deletedAddresses';
 import { createSession } from './sessionService';
 import { consumeSignInCode, recordAttempt, replaceSignInCode } from './signInCodeRepository';
 import { buildSignInMail } from './signInMail';
@@ -54,5 +55,7 @@ export async function verifyEmailSignIn(
     (await consumeSignInCode(context.db, emailHash, hashCode(context, email, code)));
   if (!isValid) throw new AppError('INVALID_CODE', 'The code is wrong, expired or out of attempts');
 
+  // Only after a correct code, so that nobody but its owner learns that the address had an account.
+  await assertAddressNotDeleted(context, email);
   return createSession(context, await findOrCreateAccountId(context, email), deviceName);
 }

@@ -1,2 +1,3 @@
+export { recordDeletedAddress } from './deletedAddresses';
 export { registerAuth } from './register';
 export { createSession, revokeSessions, revokeSessionsOfUser } from './sessionService';

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 
 import type { Database } from '../../core';
 import type { AccountTables } from '../../database/accountTables';
@@ -10,9 +10,16 @@ export async function insertSession(
   await db.insertInto('sessions').values(session).execute();
 }
 
-export async function listSessionIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db.selectFrom('sessions').select('id').where('userId', '=', userId).execute();
-  return rows.map(row => row.id);
+export function listSessions(
+  db: Database,
+  userId: string,
+): Promise<Pick<Selectable<AccountTables['sessions']>, 'id' | 'deviceName' | 'createdAt'>[]> {
+  return db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .execute();
 }
 
 export async function deleteSessions(db: Database, sessionIds: string[]): Promise<void> {

@@ -1,6 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import { authEvents, type SessionEndReason, type SignInResult } from '@diwan/contract';
+import {
+  authEvents,
+  type DeviceSession,
+  type SessionEndReason,
+  type SignInResult,
+} from '@diwan/contract';
 
 import { createId, getSessionChannel, type ServerContext } from '../../core';
 import { hashSessionToken, SESSION_IDLE_TIMEOUT_MS } from '../../core/access';
@@ -9,7 +14,7 @@ import {
   deleteSessions,
   deleteSessionsUnusedSince,
   insertSession,
-  listSessionIds,
+  listSessions,
 } from './sessionRepository';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -51,12 +56,34 @@ export async function revokeSessionsOfUser(
   userId: string,
   { reason, exceptSessionId }: { reason: SessionEndReason; exceptSessionId?: string },
 ): Promise<void> {
-  const sessionIds = await listSessionIds(context.db, userId);
+  const sessionIds = (await listSessions(context.db, userId)).map(session => session.id);
   await revokeSessions(
     context,
     sessionIds.filter(id => id !== exceptSessionId),
     reason,
   );
+}
+
+export async function listDeviceSessions(
+  context: ServerContext,
+  userId: string,
+  currentSessionId: string,
+): Promise<DeviceSession[]> {
+  return (await listSessions(context.db, userId)).map(session => ({
+    ...session,
+    createdAt: session.createdAt.toISOString(),
+    isCurrent: session.id === currentSessionId,
+  }));
+}
+
+export async function revokeOwnSession(
+  context: ServerContext,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  const sessions = await listSessions(context.db, userId);
+  if (sessions.some(({ id }) => id === sessionId))
+    await revokeSessions(context, [sessionId], 'revoked');
 }
 
 export function purgeIdleSessions(context: ServerContext): Promise<void> {
