@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import Flag from 'lucide-react-native/icons/flag';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -6,9 +6,13 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 
-import { Column, Note, Screen, Text } from '../../components';
+import { Column, Note, Screen, SegmentedControl, Text } from '../../components';
 import { useTranslation } from '../../locale';
+import type { ScreenProps } from '../../navigation/AppFeature';
+import { PrivacyNotice } from './PrivacyNotice';
+import type { PolicyPage } from './routes';
 
+const PAGES: PolicyPage[] = ['rules', 'privacyNotice'];
 const RULES = [
   { key: 'respect', icon: HeartHandshake },
   { key: 'privacy', icon: VenetianMask },
@@ -17,10 +21,10 @@ const RULES = [
   { key: 'review', icon: Flag },
 ] as const;
 
-export function CommunityRulesScreen(): ReactElement {
+function CommunityRules(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.rules.title')} isScrollable>
+    <>
       <Text color="textMuted">{t('settings.rules.intro')}</Text>
       <Column gap="sm">
         {RULES.map(({ key, icon }) => (
@@ -32,6 +36,21 @@ export function CommunityRulesScreen(): ReactElement {
           />
         ))}
       </Column>
+    </>
+  );
+}
+
+export function CommunityRulesScreen({ route }: ScreenProps<'CommunityRules'>): ReactElement {
+  const { t } = useTranslation();
+  const [page, setPage] = useState(route.params?.page ?? 'rules');
+  return (
+    <Screen title={t(`settings.${page}.title`)} isScrollable>
+      <SegmentedControl
+        options={PAGES.map(value => ({ value, label: t(`settings.${value}.tab`) }))}
+        value={page}
+        onChange={setPage}
+      />
+      {page === 'rules' ? <CommunityRules /> : <PrivacyNotice />}
     </Screen>
   );
 }

@@ -1,45 +1,55 @@
 import type { ReactElement } from 'react';
 
 import BookOpen from 'lucide-react-native/icons/book-open';
-import EarOff from 'lucide-react-native/icons/ear-off';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Inbox from 'lucide-react-native/icons/inbox';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
-import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Trash from 'lucide-react-native/icons/trash-2';
 
-import { signOut, updateAccountSettings } from '../../api';
-import {
-  LinkRow,
-  ListRow,
-  Screen,
-  Section,
-  SwitchRow,
-  useAsyncAction,
-  useConfirm,
-} from '../../components';
+import { LinkRow, Screen, Section, SwitchRow, Text, useSheet } from '../../components';
 import { getLanguage, LANGUAGE_NAMES, useTranslation } from '../../locale';
 import type { ScreenProps } from '../../navigation/AppFeature';
-import { updatePreferences, useAccount, usePreferencesStore } from '../../store';
+import { updatePreferences, useAccount, useOwnProfile, usePreferencesStore } from '../../store';
+import { SuspensionSheet } from '../safety';
+import { PrivacySection } from './PrivacySection';
+import { SignOutRow } from './SignOutRow';
 import { THEME_KEYS } from './themeNames';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const confirm = useConfirm();
+  const { email } = useAccount();
+  const { role, status } = useOwnProfile();
   const { themeIndex, isDataSaverOn } = usePreferencesStore();
-  const [saveSettings] = useAsyncAction(updateAccountSettings);
-  const [confirmSignOut] = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await signOut();
-  });
+  const suspensionSheet = useSheet();
 
   return (
     <Screen title={t('settings.title')} isScrollable>
+      {status === 'suspended' && (
+        <Section>
+          <LinkRow
+            icon={CirclePause}
+            label={t('safety.suspension.title')}
+            isDestructive
+            onPress={() => suspensionSheet.open()}
+          />
+        </Section>
+      )}
+      {role === 'staff' && (
+        <Section>
+          <LinkRow
+            icon={Inbox}
+            label={t('safety.review.title')}
+            onPress={() => navigation.navigate('ReviewConsole')}
+          />
+        </Section>
+      )}
       <Section title={t('settings.appearance')}>
         <LinkRow
           icon={Palette}
@@ -53,15 +63,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           value={LANGUAGE_NAMES[getLanguage()]}
           onPress={() => navigation.navigate('LanguageSettings')}
         />
-      </Section>
-      <Section title={t('common.tabs.RoomsTab')}>
-        <SwitchRow
-          icon={EarOff}
-          label={t('settings.hiddenListening')}
-          description={t('settings.hiddenListeningHint')}
-          isOn={account.isListeningHidden}
-          onChange={isListeningHidden => saveSettings({ isListeningHidden })}
-        />
         <SwitchRow
           icon={Gauge}
           label={t('settings.dataSaver')}
@@ -70,19 +71,54 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onChange={isOn => updatePreferences({ isDataSaverOn: isOn })}
         />
       </Section>
-      <Section>
+      <PrivacySection />
+      <Section title={t('settings.security')}>
+        <LinkRow
+          icon={MonitorSmartphone}
+          label={t('settings.devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <LinkRow
+          icon={KeyRound}
+          label={t('passkeys.title')}
+          onPress={() => navigation.navigate('Passkeys')}
+        />
+        <LinkRow
+          icon={CloudUpload}
+          label={t('settings.backup')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </Section>
+      <Section title={t('common.appName')}>
+        <LinkRow
+          icon={ShoppingBag}
+          label={t('shop.title')}
+          onPress={() => navigation.navigate('Shop')}
+        />
         <LinkRow
           icon={BookOpen}
           label={t('settings.rules.title')}
           onPress={() => navigation.navigate('CommunityRules')}
         />
-        <ListRow
-          icon={LogOut}
-          label={t('settings.signOut')}
-          isDestructive
-          onPress={confirmSignOut}
+        <LinkRow
+          icon={ShieldCheck}
+          label={t('settings.privacyNotice.title')}
+          onPress={() => navigation.navigate('CommunityRules', { page: 'privacyNotice' })}
         />
       </Section>
+      <Section>
+        <SignOutRow />
+        <LinkRow
+          icon={Trash}
+          label={t('settings.deletion.title')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Section>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('settings.signedInAs', { email })}
+      </Text>
+      <SuspensionSheet {...suspensionSheet.props} />
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
 import type { AppFeature } from '../../navigation/AppFeature';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { DevicesScreen } from './DevicesScreen';
 import { LanguageScreen } from './LanguageScreen';
 import { PreferenceSync } from './PreferenceSync';
 import { SettingsScreen } from './SettingsScreen';
@@ -10,5 +12,7 @@ export const settingsFeature: AppFeature = {
     Settings: { component: SettingsScreen, path: 'settings' },
     ThemeSettings: { component: ThemeScreen },
     LanguageSettings: { component: LanguageScreen },
+    Devices: { component: DevicesScreen },
+    DeleteAccount: { component: DeleteAccountScreen },
   },
 };
