@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { DIRECT_MESSAGE_MAX_LENGTH } from '../chats';
 import { createTextSchema, idSchema, timestampSchema } from '../core';
 import { ownProfileSchema, userSummarySchema } from '../users';
 
 /** Open reports from this many distinct members hide an item until it is reviewed. */
 export const AUTO_HIDE_REPORT_COUNT = 3;
 export const MAX_REPORT_ATTACHMENTS = 10;
-export const REPORT_ATTACHMENT_MAX_LENGTH = 4000;
 
 export const REPORT_REASONS = ['spam', 'abuse', 'hate', 'other'] as const;
 export const REPORT_TARGET_TYPES = [
@@ -26,7 +26,7 @@ export const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
 const reportAttachmentSchema = z.object({
   text: createTextSchema({
     minLength: 0,
-    maxLength: REPORT_ATTACHMENT_MAX_LENGTH,
+    maxLength: DIRECT_MESSAGE_MAX_LENGTH,
     isMultiline: true,
   }),
   sentAt: timestampSchema,

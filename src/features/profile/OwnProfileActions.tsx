@@ -3,10 +3,21 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Gift from 'lucide-react-native/icons/gift';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserSearch from 'lucide-react-native/icons/user-search';
 
-import { Button, Card, Column, Icon, Pressable, Row, Text } from '../../components';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  LinkRow,
+  Pressable,
+  Row,
+  Section,
+  Text,
+} from '../../components';
 import { useTranslation } from '../../locale';
 import { useOwnProfile } from '../../store';
 import { useStyles } from './OwnProfileActions.styles';
@@ -74,6 +85,15 @@ export function OwnProfileActions(): ReactElement {
           onPress={() => navigation.navigate('FindPeople', { action: 'profile' })}
         />
       </Row>
+      {profile.role === 'staff' && (
+        <Section>
+          <LinkRow
+            icon={Inbox}
+            label={t('safety.review.title')}
+            onPress={() => navigation.navigate('ReviewConsole')}
+          />
+        </Section>
+      )}
     </Column>
   );
 }

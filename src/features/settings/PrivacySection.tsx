@@ -56,7 +56,7 @@ export function PrivacySection(): ReactElement {
       />
       <LinkRow
         icon={Ban}
-        label={t('settings.blockedPeople')}
+        label={t('people.blocked.title')}
         onPress={() => navigation.navigate('BlockedPeople')}
       />
     </Section>

@@ -4,7 +4,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -25,7 +24,7 @@ import { THEME_KEYS } from './themeNames';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const { role, status } = useOwnProfile();
+  const { status } = useOwnProfile();
   const { themeIndex, isDataSaverOn } = usePreferencesStore();
   const suspensionSheet = useSheet();
 
@@ -38,15 +37,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             label={t('safety.suspension.title')}
             isDestructive
             onPress={() => suspensionSheet.open()}
-          />
-        </Section>
-      )}
-      {role === 'staff' && (
-        <Section>
-          <LinkRow
-            icon={Inbox}
-            label={t('safety.review.title')}
-            onPress={() => navigation.navigate('ReviewConsole')}
           />
         </Section>
       )}

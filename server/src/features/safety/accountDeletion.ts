@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../core';
 import { recordDeletedAddress, revokeSessionsOfUser } from '../auth';
+import { eraseSentMessages, purgeOrphanedConversations } from '../chats';
 import { deleteMedia } from '../media';
 import { getAccount, updatePrivateProfile, updateUser } from '../users';
 import {
@@ -44,6 +45,7 @@ async function eraseAccount(
 ): Promise<void> {
   // The server may have stopped before `deleteAccount` reached this step.
   await disconnectAccount(context, userId);
+  if (erasesMessages) await eraseSentMessages(context, userId);
   await context.db.transaction().execute(async transaction => {
     await deleteMedia(transaction, await listErasableMediaIds(transaction, userId));
     await deletePrivateProfile(transaction, userId);
@@ -54,9 +56,11 @@ async function eraseAccount(
 /** An account that fails stays pending for the next run, and does not hold up the others. */
 export async function erasePendingAccounts(context: ServerContext): Promise<void> {
   const requestedBefore = new Date(context.clock.getNow().getTime() - ERASURE_DELAY_MS);
-  for (const erasure of await listPendingErasures(context.db, requestedBefore)) {
+  const erasures = await listPendingErasures(context.db, requestedBefore);
+  for (const erasure of erasures) {
     await eraseAccount(context, erasure).catch((error: unknown) =>
       context.logger.error({ err: error }, 'account erasure failed'),
     );
   }
+  if (erasures.length > 0) await purgeOrphanedConversations(context);
 }

@@ -8,7 +8,7 @@ import {
 } from '@diwan/contract';
 
 import { AppError, buildPage, type FeatureHost, type ServerContext } from '../../core';
-import { readMedia } from '../media/service';
+import { readMedia } from '../media';
 import { notifyStaff, recordStaffAction } from './auditLog';
 import { dequeueItem, findItem, listQueueRows } from './itemRepository';
 import { publishMemberAction, writeMemberAction } from './memberActions';

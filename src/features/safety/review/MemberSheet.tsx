@@ -33,7 +33,7 @@ export function MemberSheet({
         {
           icon: UserRound,
           label: t('safety.review.viewProfile'),
-          onPress: () => navigation.navigate('UserProfile', { userId: member.id }),
+          onPress: () => navigation.navigate('Profile', { userId: member.id }),
         },
         buildAction(member.verified ? 'revoke' : 'verify'),
         member.status === 'suspended'
