@@ -31,49 +31,51 @@ export function OutboxStatus({ item }: { item: OutboxItem }): ReactElement {
   });
 
   return (
-    <Row gap="xs" style={styles.row}>
-      <Icon
-        icon={isFailed ? CircleAlert : Clock}
-        size={18}
-        color={isFailed ? 'danger' : 'textMuted'}
-      />
-      <Column gap="xxs" isFlexible>
-        <Text
-          aria-live="polite"
-          variant="label"
-          weight={isFailed ? 'bold' : 'medium'}
+    <Column>
+      <Row gap="xs" style={styles.row}>
+        <Icon
+          icon={isFailed ? CircleAlert : Clock}
+          size={18}
           color={isFailed ? 'danger' : 'textMuted'}
-        >
-          {t(`outbox.status.${item.status}`)}
-        </Text>
-        {item.errorCode && (
-          <Text variant="label" color="textMuted">
-            {translateError({ code: item.errorCode })}
-          </Text>
-        )}
-        {item.status === 'sending' && item.files.length > 0 && (
-          <View
-            role="progressbar"
-            aria-label={t('outbox.upload')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.track}
+        />
+        <Column gap="xxs" isFlexible>
+          <Text
+            aria-live="polite"
+            variant="label"
+            weight={isFailed ? 'bold' : 'medium'}
+            color={isFailed ? 'danger' : 'textMuted'}
           >
-            <View style={[styles.bar, { width: `${percent}%` }]} />
-          </View>
+            {t(`outbox.status.${item.status}`)}
+          </Text>
+          {item.status === 'sending' && item.files.length > 0 && (
+            <View
+              role="progressbar"
+              aria-label={t('outbox.upload')}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={percent}
+              style={styles.track}
+            >
+              <View style={[styles.bar, { width: `${percent}%` }]} />
+            </View>
+          )}
+        </Column>
+        {isFailed && (
+          <IconButton icon={RotateCw} tone="soft" label={t('common.retry')} onPress={retry} />
         )}
-      </Column>
-      {isFailed && (
-        <IconButton icon={RotateCw} tone="soft" label={t('common.retry')} onPress={retry} />
+        <IconButton
+          icon={Trash}
+          tone="plain"
+          color="textMuted"
+          label={t('common.discard.confirm')}
+          onPress={discard}
+        />
+      </Row>
+      {item.errorCode && (
+        <Text variant="label" color="textMuted">
+          {translateError({ code: item.errorCode })}
+        </Text>
       )}
-      <IconButton
-        icon={Trash}
-        tone="plain"
-        color="textMuted"
-        label={t('common.discard.confirm')}
-        onPress={discard}
-      />
-    </Row>
+    </Column>
   );
 }

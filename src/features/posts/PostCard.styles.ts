@@ -21,5 +21,6 @@ export const useStyles = createStyles(theme => ({
     paddingHorizontal: theme.spacing.sm,
   },
   share: { marginStart: 'auto' },
+  queuedContent: { paddingBottom: theme.spacing.sm },
   skeletonBody: { paddingVertical: theme.spacing.sm },
 }));

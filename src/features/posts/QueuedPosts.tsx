@@ -26,14 +26,14 @@ function QueuedPostCard({ item }: { item: OutboxItem<QueuedPost> }): ReactElemen
       <Row>
         <AuthorLink author={useOwnProfile()} createdAt={item.createdAt} />
       </Row>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.queuedContent}>
+        <OutboxStatus item={item} />
         {text !== '' && (
           <Text align="content" selectable>
             {text}
           </Text>
         )}
         <PhotoGrid photos={photos} />
-        <OutboxStatus item={item} />
       </Column>
     </Column>
   );
