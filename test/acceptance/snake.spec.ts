@@ -4,19 +4,9 @@ import { snakeEvents } from '@diwan/contract';
 
 import { SnakeBot } from '../../dev/server/scripted/games/SnakeBot';
 import { createId } from '../../server/src/core';
-import { getArenaHost, recordSnakeScore } from '../../server/src/features/snake';
+import { recordSnakeScore } from '../../server/src/features/snake';
 import { expect, getButton, openTab, test } from '../support/browser';
-import type { TestServer } from '../support/TestServer';
-
-/** Stops the server's ticks, so that a slow browser cannot crash its snake. Returns a function that plays some. */
-function controlTicks(server: TestServer) {
-  const arenaHost = getArenaHost(server.context);
-  const advanceArenas = arenaHost.advanceArenas.bind(arenaHost);
-  arenaHost.advanceArenas = () => {};
-  return (tickCount: number) => {
-    for (let index = 0; index < tickCount; index++) advanceArenas();
-  };
-}
+import { controlSnakeTicks } from '../support/games';
 
 function getRanking(page: Page) {
   return page.getByRole('list', { name: 'Live ranking' });
@@ -26,7 +16,7 @@ test('two members play in one arena until they crash, and play again', async ({
   server,
   openApp,
 }) => {
-  const playTicks = controlTicks(server);
+  const playTicks = controlSnakeTicks(server);
   const first = await openApp({
     member: await server.createMember({ displayName: 'Azad' }),
     path: 'snake',
@@ -40,7 +30,6 @@ test('two members play in one arena until they crash, and play again', async ({
   await expect(getRanking(first)).toContainText('Hêvî');
   await expect(getRanking(second)).toContainText('Azad');
 
-  server.clock.advance(10_000);
   playTicks(40);
   for (const page of [first, second]) await getButton(page, 'Play again').click();
 
@@ -52,7 +41,7 @@ for (const [language, playLabel, hint] of [
   ['ar', 'العب', 'اسحب للتوجيه'],
 ] as const) {
   test(`a swipe to the left turns the snake left in ${language}`, async ({ server, openApp }) => {
-    const playTicks = controlTicks(server);
+    const playTicks = controlSnakeTicks(server);
     const observer = await (await server.createMember()).connect();
     await new SnakeBot(observer).join();
     const page = await openApp({ member: await server.createMember(), path: 'snake', language });
@@ -78,7 +67,7 @@ test('a lost connection ends the run and pauses input until it is back', async (
   server,
   openApp,
 }) => {
-  controlTicks(server);
+  controlSnakeTicks(server);
   const page = await openApp({ member: await server.createMember(), path: 'snake' });
   await getButton(page, 'Play').click();
   await getRanking(page).waitFor();

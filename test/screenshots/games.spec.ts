@@ -4,7 +4,7 @@ import { SnakeBot } from '../../dev/server/scripted/games/SnakeBot';
 import { createSeedContext } from '../../dev/server/seed/SeedContext';
 import { seedGames } from '../../dev/server/seed/seedGames';
 import { expect, getButton, getSheetButton, openTab } from '../support/browser';
-import { befriendMembers, inviteToLudo, setLudoBoard } from '../support/games';
+import { befriendMembers, controlSnakeTicks, inviteToLudo, setLudoBoard } from '../support/games';
 import { defineScreenshots } from '../support/screenshots';
 import type { TestServer } from '../support/TestServer';
 
@@ -58,10 +58,12 @@ defineScreenshots('snake', async ({ server, openApp, t, capture }) => {
     }),
   );
   await expect.poll(() => bots[0].state.tick).toBeGreaterThan(50);
+  const playTicks = controlSnakeTicks(server);
   await getButton(page, t('snake.play')).click();
   await page.getByText(t('snake.swipeHint')).waitFor();
   await capture(page, 'snake-4-arena');
 
+  playTicks(40);
   await getButton(page, t('snake.playAgain')).waitFor();
   await capture(page, 'snake-5-result');
 

@@ -1,20 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLudoBoard, ludoRoutes, type LudoBoard } from '@diwan/contract';
+import { createLudoBoard, ludoRoutes, SNAKE_TICK_MS, type LudoBoard } from '@diwan/contract';
 
+import { getArenaHost } from '../../server/src/features/snake';
+import { createSeededRandom } from './seededRandom';
 import type { TestMember } from './TestMember';
 import type { TestServer } from './TestServer';
-
-/** A linear congruential generator, so that a failing game can be replayed from its seed. */
-export function createSeededRandom(seed: number) {
-  let state = seed >>> 0;
-  return {
-    getInt(bound: number) {
-      state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
-      return Math.floor((state / 2 ** 32) * bound);
-    },
-  };
-}
 
 /** A random source whose next dice values a test can set. */
 export class LoadedDice {
@@ -72,4 +63,17 @@ export async function startLudoMatch(server: TestServer, host: TestMember, guest
   for (const guest of guests) await guest.call(ludoRoutes.accept, { params: { matchId } });
   await host.call(ludoRoutes.start, { params: { matchId } });
   return matchId;
+}
+
+/** Stops the Snake ticks, so that a slow machine cannot crash a snake. Returns a function that plays some. */
+export function controlSnakeTicks(server: TestServer) {
+  const arenaHost = getArenaHost(server.context);
+  const advanceArenas = arenaHost.advanceArenas.bind(arenaHost);
+  arenaHost.advanceArenas = () => {};
+  return (tickCount: number) => {
+    for (let index = 0; index < tickCount; index++) {
+      server.clock.advance(SNAKE_TICK_MS);
+      advanceArenas();
+    }
+  };
 }

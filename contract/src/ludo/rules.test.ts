@@ -16,7 +16,7 @@ import {
   type LudoBoard,
   type LudoTransition,
 } from '.';
-import { createSeededRandom } from '../../../test/support/games';
+import { createSeededRandom } from '../../../test/support/seededRandom';
 
 /** Seat 0 is to roll against seat 2, whose start square is seat 0's progress 26. */
 function buildBoard(ownTokens: number[], opponentTokens = [-1, -1, -1, -1], fields = {}) {

@@ -22,7 +22,7 @@ import {
   type SnakeArenaState,
 } from '.';
 import { chooseSnakeDirection } from '../../../dev/server/scripted/games/chooseSnakeDirection';
-import { createSeededRandom } from '../../../test/support/games';
+import { createSeededRandom } from '../../../test/support/seededRandom';
 
 function buildSnake(slot: number, direction: string, points: number[][], protectedUntilTick = 0) {
   const cells = points.map(([x, y]) => getSnakeCell({ x, y }));

@@ -56,7 +56,11 @@ export function PlayScreen(): ReactElement {
             onPress={() => navigation.navigate('Quiz')}
           >
             <Scene name="citadel" />
-            <LinearGradient colors={['transparent', color.scrim]} style={StyleSheet.absoluteFill} />
+            <LinearGradient
+              colors={['transparent', color.scrim, color.scrim]}
+              locations={[0.25, 0.65, 1]}
+              style={StyleSheet.absoluteFill}
+            />
           </GameTile>
         </Row>
         <LuckyWheelRow />

@@ -37,7 +37,7 @@ const BannerArt = memo(function BannerArt({ width }: { width: number }): ReactEl
         strokeLinecap="round"
         strokeDasharray="0.1 17.9"
       />
-      <Path d="M186 190V142H236V84H284" stroke={OWN_SNAKE_COLOR} {...BODY_PROPS} />
+      <Path d="M204 190V142H246V84H284" stroke={OWN_SNAKE_COLOR} {...BODY_PROPS} />
       <Path d="M360 164H282V128H318" stroke={RIVAL_SNAKE_COLOR} {...BODY_PROPS} />
       <G transform="translate(284 84) scale(1.85)">
         <HeadShape color={OWN_SNAKE_COLOR} />

@@ -1,17 +1,20 @@
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { getSnakeSeason, snakeCommands, snakeEvents, snakeRoutes } from '@diwan/contract';
 
 import { recordSnakeScore } from '.';
 import { SnakeBot } from '../../../../dev/server/scripted/games/SnakeBot';
+import { controlSnakeTicks } from '../../../../test/support/games';
+import { createSeededRandom } from '../../../../test/support/seededRandom';
 import type { TestMember } from '../../../../test/support/TestMember';
 import { useIsolatedTestServer } from '../../../../test/support/useTestServer';
 import { createId } from '../../core';
 import { updateUser } from '../users';
 
-const server = useIsolatedTestServer();
+const server = useIsolatedTestServer({ random: createSeededRandom(1) });
+let playTicks: (tickCount: number) => void;
+beforeEach(() => void (playTicks = controlSnakeTicks(server)));
 
-/** A bot steers, so the snake stays alive however long the test takes. */
 async function joinArena(existingMember?: TestMember) {
   const member = existingMember ?? (await server.createMember());
   const socket = await member.connect();
@@ -72,18 +75,24 @@ test('two quick turns are played on consecutive ticks', async () => {
     ['left', 'down'].map(direction => socket.send(snakeCommands.turn, { direction })),
   );
 
-  await socket.waitForEvent(snakeEvents.tick, tick => tick.turns?.[0]?.[1] === 'down');
-  expect(socket.getEvents(snakeEvents.tick).flatMap(tick => tick.turns ?? [])).toEqual([
-    [0, 'left'],
-    [0, 'down'],
+  playTicks(2);
+
+  await socket.flush();
+  expect(socket.getEvents(snakeEvents.tick).map(tick => tick.turns)).toEqual([
+    [[0, 'left']],
+    [[0, 'down']],
   ]);
 });
 
 test('the recorded score is the one that the ticks showed', async () => {
   const { member, socket, bot } = await joinArena();
-  let shownScore = 0;
-  socket.on(snakeEvents.tick, () => (shownScore = bot.getSnake()?.score ?? shownScore));
-  await expect.poll(() => shownScore, { timeout: 40_000 }).toBeGreaterThanOrEqual(20);
+  while (bot.getSnake()!.score < 20) {
+    playTicks(1);
+    // The first round trip delivers the tick, and the second the bot's turn.
+    await socket.flush();
+    await socket.flush();
+  }
+  const shownScore = bot.getSnake()!.score;
 
   await bot.leave();
 

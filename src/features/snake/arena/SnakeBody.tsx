@@ -130,6 +130,7 @@ export function SnakeBody({
             align="center"
             numberOfLines={1}
             allowFontScaling={false}
+            style={styles.nameText}
           >
             {name}
           </Text>

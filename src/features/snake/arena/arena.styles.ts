@@ -18,6 +18,11 @@ export const useStyles = createStyles(theme => ({
   stripe: { position: 'absolute', backgroundColor: ARENA_COLORS.stripe },
   segment: { position: 'absolute', borderRadius: theme.radius.pill },
   name: { position: 'absolute', width: NAME_WIDTH },
+  nameText: {
+    textShadowColor: ARENA_COLORS.outside,
+    textShadowRadius: 3,
+    textShadowOffset: { width: 0, height: 1 },
+  },
   crashRing: { position: 'absolute', borderWidth: 4, borderRadius: theme.radius.pill },
   overlay: { position: 'absolute', inset: theme.spacing.xs, pointerEvents: 'none' },
   panel: {
