@@ -4,7 +4,12 @@ const TAIL_RADIUS = 6;
 
 export const useStyles = createStyles(theme => ({
   bubble: { maxWidth: '84%', borderRadius: theme.radius.card, overflow: 'hidden' },
-  incoming: { alignSelf: 'flex-start', borderBottomStartRadius: TAIL_RADIUS },
+  incoming: {
+    alignSelf: 'flex-start',
+    borderBottomStartRadius: TAIL_RADIUS,
+    borderWidth: theme.isDark ? 0 : 1,
+    borderColor: theme.color.border,
+  },
   outgoing: { alignSelf: 'flex-end', borderBottomEndRadius: TAIL_RADIUS },
   placeholder: { borderWidth: 1, borderColor: theme.color.border },
   // The time follows a short text on its line, and wraps below a long one.

@@ -12,7 +12,7 @@ import { useAccount } from '../../../store';
 import { useTheme } from '../../../theme';
 import { useEnvelope } from '../useEnvelope';
 import { useStyles } from './Bubble.styles';
-import { BUBBLE_TONES } from './bubbleTones';
+import { getBubbleTone } from './bubbleTones';
 import { MessageStamp, type Stamp } from './MessageStamp';
 import { PhotoContentView } from './PhotoContentView';
 import type { TimelineEntry } from './timeline';
@@ -54,7 +54,7 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { color } = useTheme();
+  const { color, isDark } = useTheme();
   const { id: userId } = useAccount();
   const envelope = useEnvelope(message, conversationId);
   if (envelope === undefined) return null;
@@ -107,7 +107,7 @@ export function MessageBubble({
     );
   }
 
-  const tone = BUBBLE_TONES[stamp.delivery === 'notSent' ? 'notSent' : side];
+  const tone = getBubbleTone(stamp.delivery, isDark);
   const bubbleStyle = [styles.bubble, styles[side], { backgroundColor: color[tone.fill] }];
   if (content.kind === 'text') {
     return (

@@ -32,7 +32,8 @@ export function PhotoConfirmSheet({
             source={source}
             cachePolicy="none"
             contentFit={photos.length === 1 ? 'contain' : 'cover'}
-            alt={t('chats.photo')}
+            accessible
+            accessibilityLabel={t('chats.photo')}
             style={styles.photo}
           />
         ))}

@@ -86,7 +86,12 @@ export function PhotoContentView({
         style={[styles.photo, { width, height: width / aspectRatio }]}
       >
         {source && (
-          <Image source={source} cachePolicy="none" alt="" style={StyleSheet.absoluteFill} />
+          <Image
+            source={source}
+            cachePolicy="none"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
         )}
         {photo === 'loading' && <ActivityIndicator aria-hidden color={color[tone.control]} />}
         {problem && (

@@ -54,6 +54,7 @@ function openPlayer(clip: VoiceClip): void {
       subscription.remove();
       player.pause();
       player.remove();
+      player.release();
       source.release();
     },
   };
