@@ -112,6 +112,6 @@ export const chatEvents = {
   conversationUpdated: defineEvent<{ conversation: Conversation; unreadConversationCount: number }>(
     'conversation.updated',
   ),
-  /** A contact was unblocked, replaced their key, deleted their account or erased their messages. */
+  /** A contact replaced their key, deleted their account or erased their messages. */
   conversationsInvalidated: defineEvent<Record<string, never>>('conversations.invalidated'),
 };

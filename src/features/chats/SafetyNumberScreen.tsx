@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { computeSafetyNumber, type Conversation, type ConversationPeer } from '@diwan/contract';
+import { computeSafetyNumber, type ConversationPeer } from '@diwan/contract';
 
 import {
   Avatar,
@@ -24,7 +24,7 @@ import type { ScreenProps } from '../../navigation/AppFeature';
 import { getPlatform } from '../../platform';
 import { useOwnProfile } from '../../store';
 import { MissingKeyPrompt, useHasCurrentKey } from '../keys';
-import { useConversation, usePeerSummary } from './conversations';
+import { useConversation, usePeerName } from './conversations';
 import { hasKeyChanged, useKeyPin } from './keyPins';
 import { acceptPeerKey } from './messageOutbox';
 import { PeerAvatar } from './PeerAvatar';
@@ -33,17 +33,11 @@ import { useStyles } from './SafetyNumberScreen.styles';
 const GROUPS_PER_ROW = 4;
 const ROW_START_INDEXES = [0, 4, 8];
 
-function SafetyNumber({
-  conversation,
-  peer,
-}: {
-  conversation: Conversation;
-  peer: ConversationPeer;
-}): ReactElement {
+function SafetyNumber({ peer }: { peer: ConversationPeer }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const profile = useOwnProfile();
-  const { displayName: name } = usePeerSummary(conversation);
+  const { displayName: name } = usePeerName(peer);
   const pin = useKeyPin(peer);
   const isChanged = hasKeyChanged(pin, peer);
   const isVerified = !isChanged && pin?.isVerified === true;
@@ -57,7 +51,7 @@ function SafetyNumber({
 
   return (
     <>
-      <Card gap="lg" padding="lg">
+      <Card gap="lg" padding="md">
         <Row gap="lg" justify="center">
           <Avatar user={profile} size={56} />
           <Icon
@@ -118,11 +112,7 @@ export function SafetyNumberScreen({ route }: ScreenProps<'SafetyNumber'>): Reac
       {hasCurrentKey === false && <MissingKeyPrompt />}
       {hasCurrentKey && (
         <QueryView query={query}>
-          {conversation =>
-            conversation.peer && (
-              <SafetyNumber conversation={conversation} peer={conversation.peer} />
-            )
-          }
+          {conversation => conversation.peer && <SafetyNumber peer={conversation.peer} />}
         </QueryView>
       )}
     </Screen>

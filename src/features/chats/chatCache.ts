@@ -54,9 +54,12 @@ function getActivityTime({ lastMessage }: Conversation): number {
 }
 
 export function putCachedConversation(conversation: Conversation): void {
-  updateCachedQueries(chatRoutes.getConversation, cached =>
-    cached.id === conversation.id ? conversation : cached,
-  );
+  updateCachedQueries(chatRoutes.getConversation, cached => {
+    if (cached.id !== conversation.id) return cached;
+    // An unchanged peer keeps its identity, so the header and the composer skip the render.
+    const isPeerUnchanged = JSON.stringify(cached.peer) === JSON.stringify(conversation.peer);
+    return isPeerUnchanged ? { ...conversation, peer: cached.peer } : conversation;
+  });
   if (!readCachedResponse(chatRoutes.listConversations, { query: {} })) {
     void refetchQueries(chatRoutes.listConversations);
   }

@@ -4,6 +4,7 @@ import {
   chatRoutes,
   deriveConversationId,
   type Conversation,
+  type ConversationPeer,
   type UserSummary,
 } from '@diwan/contract';
 
@@ -45,17 +46,15 @@ export function useConversation(target: ChatsRoutes['Conversation']): {
   return { conversationId, query };
 }
 
-/** The other member as the screens show them, with a placeholder name where the server gives none. */
-export function usePeerSummary({ id, peer }: Conversation): UserSummary {
+/** The other member's name and badge, with a placeholder where the server gives no name. */
+export function usePeerName(
+  peer: ConversationPeer | null,
+): Pick<UserSummary, 'displayName' | 'verified'> {
   const { t } = useTranslation();
   return (
     peer?.user ?? {
-      id,
-      handle: '',
       displayName: t(peer ? 'chats.unnamedUser' : 'chats.deletedUser'),
-      avatarUrl: null,
       verified: false,
-      equippedFrameId: null,
     }
   );
 }

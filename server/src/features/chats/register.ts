@@ -1,4 +1,4 @@
-import { chatEvents, chatRoutes, keyRoutes } from '@diwan/contract';
+import { chatRoutes, keyRoutes } from '@diwan/contract';
 
 import type { FeatureHost } from '../../core';
 import {
@@ -66,11 +66,6 @@ export function registerChats(host: FeatureHost): void {
   context.domainEvents.on('accountDeleted', ({ userId }) =>
     invalidatePeerConversations(context, userId),
   );
-  context.domainEvents.on('blockChanged', ({ blockerId, isBlocked }) => {
-    // The app learns of a new block through the people feature.
-    if (!isBlocked)
-      context.realtime.emitToUsers([blockerId], chatEvents.conversationsInvalidated, {});
-  });
   jobs.schedule('purgeOrphanedConversations', '40 3 * * *', () =>
     purgeOrphanedConversations(context),
   );

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import Ban from 'lucide-react-native/icons/ban';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
-import { peopleRoutes, type Conversation } from '@diwan/contract';
+import { peopleRoutes, type ConversationPeer } from '@diwan/contract';
 
 import { callApi } from '../../../api';
 import { Column, Note, useAsyncAction } from '../../../components';
@@ -11,20 +11,19 @@ import { useTranslation } from '../../../locale';
 import { useOwnProfile } from '../../../store';
 import { MissingKeyPrompt, PromptCard, useHasCurrentKey } from '../../keys';
 import { refetchConversations } from '../chatCache';
-import { usePeerSummary } from '../conversations';
+import { usePeerName } from '../conversations';
 import { ChatComposer } from './ChatComposer';
 
 /** The composer, or the reason why the member cannot write. */
-export function ConversationFooter({
-  conversation,
+export const ConversationFooter = memo(function ConversationFooter({
+  peer,
 }: {
-  conversation: Conversation;
+  peer: ConversationPeer | null;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useOwnProfile();
   const hasCurrentKey = useHasCurrentKey();
-  const { peer } = conversation;
-  const { displayName: peerName } = usePeerSummary(conversation);
+  const { displayName: peerName } = usePeerName(peer);
   const [unblockPeer, isUnblocking] = useAsyncAction(async (userId: string) => {
     await callApi(peopleRoutes.unblock, { params: { userId } });
     await refetchConversations();
@@ -57,4 +56,4 @@ export function ConversationFooter({
     );
   }
   return <ChatComposer peer={peer} peerName={peerName} />;
-}
+});

@@ -50,7 +50,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   );
   return (
     <Screen
-      title={conversation ? <ConversationTitle conversation={conversation} /> : pendingTitle}
+      title={conversation ? <ConversationTitle peer={conversation.peer} /> : pendingTitle}
       actions={
         conversation?.peer && (
           <ConversationMenu peer={conversation.peer} messages={messages.items ?? []} />
@@ -62,7 +62,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
           // The key keeps a draft or a recording from reaching another person when the route changes.
           <Fragment key={conversationId}>
             <MessageList conversation={data} query={messages} />
-            <ConversationFooter conversation={data} />
+            <ConversationFooter peer={data.peer} />
           </Fragment>
         )}
       </QueryView>

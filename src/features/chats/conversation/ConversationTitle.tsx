@@ -1,25 +1,28 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import type { Conversation } from '@diwan/contract';
+import type { ConversationPeer } from '@diwan/contract';
 
 import { Column, Icon, Pressable, Row, Text, UserName } from '../../../components';
 import { useTranslation } from '../../../locale';
-import { usePeerSummary } from '../conversations';
+import { usePeerName } from '../conversations';
 import { hasKeyChanged, useKeyPin } from '../keyPins';
 import { PeerAvatar } from '../PeerAvatar';
 import { useStyles } from './ConversationTitle.styles';
 
-export function ConversationTitle({ conversation }: { conversation: Conversation }): ReactElement {
+export const ConversationTitle = memo(function ConversationTitle({
+  peer,
+}: {
+  peer: ConversationPeer | null;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { peer } = conversation;
-  const user = usePeerSummary(conversation);
+  const user = usePeerName(peer);
   const pin = useKeyPin(peer);
   const isVerified = pin?.isVerified && !hasKeyChanged(pin, peer);
   const status = t(isVerified ? 'chats.encryptedAndVerified' : 'chats.encrypted');
@@ -49,4 +52,4 @@ export function ConversationTitle({ conversation }: { conversation: Conversation
   ) : (
     <View style={styles.title}>{identity}</View>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, VirtualizedList } from 'react-native';
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
@@ -19,7 +19,7 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../locale';
 import { useAccount } from '../../../store';
-import { getEnvelopeConversationId, usePeerSummary } from '../conversations';
+import { getEnvelopeConversationId, usePeerName } from '../conversations';
 import { useKeyPin } from '../keyPins';
 import { messageOutbox } from '../messageOutbox';
 import type { SelectedMessage } from './MessageBubble';
@@ -66,12 +66,12 @@ export function MessageList({ conversation, query }: MessageListProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const { id: ownId } = useAccount();
-  const { displayName: peerName } = usePeerSummary(conversation);
+  const { displayName: peerName } = usePeerName(conversation.peer);
   const conversationId = getEnvelopeConversationId(ownId, conversation);
   const pin = useKeyPin(conversation.peer);
   const outboxItems = messageOutbox.useItems(conversationId);
   const menu = useSheet<SelectedMessage>();
-  const listRef = useRef<FlatList<TimelineEntry>>(null);
+  const listRef = useRef<VirtualizedList<TimelineEntry>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
 
   // Offline and without a cached history, the Chats list still knows the latest message.
@@ -86,11 +86,27 @@ export function MessageList({ conversation, query }: MessageListProps): ReactEle
     if (queuedMessageId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [queuedMessageId]);
 
-  const [openMenu] = useState(() => (selection: SelectedMessage) => {
-    if (!selection.message.isOwn && selection.content?.kind !== 'text') return;
-    playTapHaptic();
-    menu.open(selection);
-  });
+  const { open: openSheet } = menu;
+  const openMenu = useCallback(
+    (selection: SelectedMessage) => {
+      if (!selection.message.isOwn && selection.content?.kind !== 'text') return;
+      playTapHaptic();
+      openSheet(selection);
+    },
+    [openSheet],
+  );
+  const renderEntry = useCallback(
+    ({ item }: { item: TimelineEntry }) => (
+      <MessageRow
+        {...item}
+        conversationId={conversationId}
+        peerName={peerName}
+        pin={pin}
+        onSelect={openMenu}
+      />
+    ),
+    [conversationId, peerName, pin, openMenu],
+  );
 
   if (entries.length === 0 && !query.items && !query.error) return <MessageListSkeleton />;
   if (entries.length === 0) {
@@ -112,20 +128,14 @@ export function MessageList({ conversation, query }: MessageListProps): ReactEle
   return (
     <View style={styles.list}>
       {/* Inverted, which FlashList cannot be: an older page and the keyboard then move nothing on screen. */}
-      <FlatList
+      <VirtualizedList
         ref={listRef}
         inverted
         data={entries}
+        getItem={(_data, index) => entries[index] as TimelineEntry}
+        getItemCount={() => entries.length}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            conversationId={conversationId}
-            peerName={peerName}
-            pin={pin}
-            onSelect={openMenu}
-          />
-        )}
+        renderItem={renderEntry}
         ListFooterComponent={<LoadMoreIndicator query={query} />}
         onEndReached={query.loadMore}
         onEndReachedThreshold={0.5}

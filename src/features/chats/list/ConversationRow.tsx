@@ -10,7 +10,7 @@ import { getPeerKeyId, type Conversation } from '@diwan/contract';
 
 import { Column, CountBadge, Icon, Pressable, Row, Text, UserName } from '../../../components';
 import { formatClockTime, formatDay, useTranslation } from '../../../locale';
-import { usePeerSummary } from '../conversations';
+import { usePeerName } from '../conversations';
 import { hasKeyChanged, isKeyUnconfirmed, useKeyPin } from '../keyPins';
 import { PeerAvatar } from '../PeerAvatar';
 import { useStyles } from './ConversationRow.styles';
@@ -29,7 +29,7 @@ export const ConversationRow = memo(function ConversationRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, peer, lastMessage, unreadCount } = conversation;
-  const user = usePeerSummary(conversation);
+  const user = usePeerName(peer);
   const preview = usePreview(conversation);
   const pin = useKeyPin(peer);
 
