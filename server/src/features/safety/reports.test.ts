@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
+  eventRoutes,
   postEvents,
   postRoutes,
   reviewEvents,
@@ -9,6 +10,7 @@ import {
   storyRoutes,
 } from '@diwan/contract';
 
+import { BERLIN, createEvent } from '../../../../test/support/nearby';
 import {
   blockMember,
   createFollowersOnlyMember,
@@ -57,6 +59,11 @@ const HIDEABLE_ITEMS = {
       listItems: async () =>
         (await viewer.call(postRoutes.listComments, { params: { postId }, query: {} })).items,
     };
+  },
+  async event(author, viewer) {
+    const { id } = await createEvent(author);
+    const input = { query: { radiusKm: 10 }, body: { origin: BERLIN } };
+    return { id, listItems: async () => (await viewer.call(eventRoutes.search, input)).items };
   },
   async roomMessage(author, viewer) {
     const { id: roomId } = await getRegionalRoom(author, 'bakur');

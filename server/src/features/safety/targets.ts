@@ -1,6 +1,7 @@
 import type { ReportTargetType } from '@diwan/contract';
 
 import type { ServerContext } from '../../core';
+import { findReportableEvent, setEventHidden } from '../events';
 import {
   findReportableComment,
   findReportablePost,
@@ -52,5 +53,5 @@ export const REPORT_TARGETS: Record<ReportTargetType, ReportTarget> = {
     },
     close: endRoom,
   },
-  event: { findContent: async () => undefined },
+  event: { findContent: findReportableEvent, setHidden: setEventHidden },
 };
