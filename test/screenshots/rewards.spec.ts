@@ -36,7 +36,7 @@ defineScreenshots('rewards', async ({ server, getSeededMember, openApp, t, captu
   await pressButton('common.back');
 
   await pressButton('rewards.history.title');
-  await page.getByText(t('rewards.history.reasons.duplicate')).first().waitFor();
+  await page.getByText(t('rewards.history.reasons.duplicate'), { exact: true }).first().waitFor();
   await capture(page, 'rewards-7-history');
 });
 

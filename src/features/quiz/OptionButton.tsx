@@ -15,7 +15,7 @@ interface OptionButtonProps {
   onPress: () => void;
 }
 
-function getVerdict({ answer }: QuizTurn, index: number): 'correct' | 'wrong' | undefined {
+export function getVerdict({ answer }: QuizTurn, index: number): 'correct' | 'wrong' | undefined {
   if (index === answer?.correctOptionIndex) return 'correct';
   return index === answer?.chosenOptionIndex ? 'wrong' : undefined;
 }
@@ -27,12 +27,12 @@ export function OptionButton({ turn, index, isPaused, onPress }: OptionButtonPro
   const verdict = getVerdict(turn, index);
   const isPressed = turn.pressedOptionIndex === index;
   const isClosed = turn.pressedOptionIndex !== undefined;
+  const neutralColor = isClosed && !isPressed ? 'textMuted' : 'text';
 
   return (
     <Pressable
       label={verdict ? `${text}, ${t(`quiz.verdict.${verdict}`)}` : text}
-      // A disabled control is dimmed, so the options that matter stay enabled without an action.
-      disabled={(isPaused || isClosed) && !isPressed && !verdict}
+      disabled={isPaused && !isClosed}
       onPress={isClosed ? undefined : onPress}
       style={[
         styles.option,
@@ -42,7 +42,7 @@ export function OptionButton({ turn, index, isPaused, onPress }: OptionButtonPro
     >
       <Text
         weight={verdict ? 'bold' : 'medium'}
-        color={verdict ? 'background' : 'text'}
+        color={verdict ? 'background' : neutralColor}
         style={styles.optionText}
       >
         {text}

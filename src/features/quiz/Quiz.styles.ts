@@ -29,6 +29,8 @@ export const useStyles = createStyles(theme => ({
   correctOption: { borderColor: theme.color.success, backgroundColor: theme.color.success },
   wrongOption: { borderColor: theme.color.danger, backgroundColor: theme.color.danger },
   optionText: { flex: 1 },
+  // Reserved before the answer, so that the options do not move under the player's finger.
+  feedbackArea: { minHeight: 164 },
   topicRow: { minHeight: 48 },
   timer: { width: 48, height: 48, justifyContent: 'center' },
   raisedStar: { marginBottom: theme.spacing.md },

@@ -20,7 +20,7 @@ import {
 import { formatNumber, useTranslation } from '../../locale';
 import { AnswerFeedback } from './AnswerFeedback';
 import { CountdownRing } from './CountdownRing';
-import { OptionButton } from './OptionButton';
+import { getVerdict, OptionButton } from './OptionButton';
 import { useStyles } from './Quiz.styles';
 import { QuizBackdrop } from './QuizBackdrop';
 import { RoundProgress } from './RoundProgress';
@@ -79,6 +79,9 @@ export function QuizQuestionView(props: QuizQuestionViewProps): ReactElement {
   const { question } = turn;
   const turns = [...pastTurns, turn];
   const score = turns.reduce((sum, { answer }) => sum + (answer?.score ?? 0), 0);
+  // On a small screen, the explanation replaces the options that were neither chosen nor correct.
+  const isOptionShown = (index: number): boolean =>
+    !isCompact || !turn.answer || getVerdict(turn, index) !== undefined;
   useLeaveGuard(!turn.answer?.result);
 
   return (
@@ -90,7 +93,6 @@ export function QuizQuestionView(props: QuizQuestionViewProps): ReactElement {
       backdrop={
         <QuizBackdrop scene={question.region ? REGION_SCENES[question.region] : 'zagros'} />
       }
-      footer={<TurnFooter {...props} />}
     >
       <Column gap="sm" style={styles.fill}>
         <RoundProgress turns={turns} />
@@ -114,15 +116,21 @@ export function QuizQuestionView(props: QuizQuestionViewProps): ReactElement {
           </Text>
         </Column>
         <Column gap="xs">
-          {question.options.map((text, index) => (
-            <OptionButton
-              key={text}
-              turn={turn}
-              index={index}
-              isPaused={isOffline}
-              onPress={() => props.game.submitAnswer(index)}
-            />
-          ))}
+          {question.options.map(
+            (text, index) =>
+              isOptionShown(index) && (
+                <OptionButton
+                  key={text}
+                  turn={turn}
+                  index={index}
+                  isPaused={isOffline}
+                  onPress={() => props.game.submitAnswer(index)}
+                />
+              ),
+          )}
+        </Column>
+        <Column gap="xs" justify="flex-end" style={!isCompact && styles.feedbackArea}>
+          <TurnFooter {...props} />
         </Column>
       </Column>
     </Screen>

@@ -19,7 +19,7 @@ export const useStyles = createStyles(theme => ({
     paddingHorizontal: 2,
   },
   preview: { marginBottom: theme.spacing.xxs },
-  lockedPreview: { opacity: 0.55 },
+  lockedPreview: { opacity: 0.7 },
   badge: {
     position: 'absolute',
     top: 6,

@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { Card, Column, Icon, Pressable, Row, Text } from '../../components';
-import { formatDayAndTime, useTranslation } from '../../locale';
+import { useTranslation } from '../../locale';
+import { formatNextSpin } from './formatNextSpin';
 import { useRefetchRewardsAt, useRewards } from './queries';
 import { Wheel } from './Wheel';
 
@@ -17,7 +18,7 @@ export function LuckyWheelRow(): ReactElement {
 
   const isReady = nextSpinAt === null;
   const status = nextSpinAt
-    ? t('rewards.wheel.nextSpin', { time: formatDayAndTime(nextSpinAt) })
+    ? formatNextSpin(t, nextSpinAt)
     : t(isReady ? 'rewards.wheel.ready' : 'rewards.wheel.hint');
 
   return (

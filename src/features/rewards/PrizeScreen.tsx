@@ -58,7 +58,7 @@ function PrizeCaption({ prize, name }: { prize: number | DrawnItem; name: string
 
   return (
     <Column gap="xs" align="center">
-      <Text weight="medium" color="textMuted" align="center">
+      <Text weight="medium" align="center">
         {t('rewards.prize.won')}
       </Text>
       <Text role="heading" variant="title" align="center">

@@ -19,9 +19,10 @@ import {
   Skeleton,
   Text,
 } from '../../components';
-import { formatDayAndTime, useTranslation } from '../../locale';
+import { useTranslation } from '../../locale';
 import { DarkTheme, useTheme } from '../../theme';
 import { BoxCard } from './BoxCard';
+import { formatNextSpin } from './formatNextSpin';
 import { Glow } from './Glow';
 import { InventoryStrip } from './InventoryStrip';
 import { PointsButton } from './PointsButton';
@@ -67,11 +68,7 @@ function RewardsContent({ rewards }: { rewards: Rewards }): ReactElement {
           <Wheel size={wheelSize} rotation={draws.wheelRotation} />
         </View>
         <Button
-          label={
-            nextSpinAt
-              ? t('rewards.wheel.nextSpin', { time: formatDayAndTime(nextSpinAt) })
-              : t('rewards.wheel.spin')
-          }
+          label={nextSpinAt ? formatNextSpin(t, nextSpinAt) : t('rewards.wheel.spin')}
           icon={nextSpinAt ? Clock : undefined}
           tone={nextSpinAt ? 'inverse' : 'primary'}
           disabled={nextSpinAt !== null || isOffline || draws.isOpeningBox}

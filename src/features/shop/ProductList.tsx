@@ -57,7 +57,7 @@ export function ProductList({
           align="flex-start"
           style={styles.hero}
         >
-          <Scene name="lake" />
+          <Scene name="newroz" />
           <View style={styles.heroScrim} />
           <Column gap="xxs">
             <Text role="heading" variant="title" color="onArt">
