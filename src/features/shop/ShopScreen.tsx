@@ -99,7 +99,10 @@ function ShopSkeleton(): ReactElement {
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
   const { t } = useTranslation();
-  const productsQuery = useSWR('storeProducts', () => getPlatform().store.products());
+  // A change of account empties the cache, and a deduplicated request would not fill it again.
+  const productsQuery = useSWR('storeProducts', () => getPlatform().store.products(), {
+    dedupingInterval: 0,
+  });
 
   return (
     <Screen title={t('shop.title')} isScrollable>
