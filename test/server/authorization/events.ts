@@ -27,6 +27,7 @@ export default [
   })),
   defineExpectation(eventRoutes.cancel, OWNER_WRITES, addressEvent),
   defineExpectation(eventRoutes.join, UNBLOCKED_ACTIVE_MEMBERS, addressEvent),
-  defineExpectation(eventRoutes.leave, UNBLOCKED_MEMBERS, addressEvent),
+  // A creator cancels the event instead.
+  defineExpectation(eventRoutes.leave, { ...UNBLOCKED_MEMBERS, owner: 'FORBIDDEN' }, addressEvent),
   defineExpectation(eventRoutes.listAttendees, OWNER_WRITES, addressEvent),
 ];
