@@ -7,6 +7,10 @@ import { POST_MAX_LENGTH, postEvents, postRoutes } from '@diwan/contract';
 import { buildAccount, buildPage, buildUser } from '../../../test/app/builders';
 import { emitEvent, mockRoute } from '../../../test/app/fakeServer';
 import { renderApp } from '../../../test/app/renderApp';
+import { refetchQueries } from '../../api';
+
+// swr would otherwise reuse the previous test's request, which is within its deduplication interval.
+beforeEach(() => refetchQueries(postRoutes.listFeed));
 
 function buildPost(fields = {}) {
   return {

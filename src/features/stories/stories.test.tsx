@@ -5,6 +5,10 @@ import { storyRoutes } from '@diwan/contract';
 import { buildPage, buildUser } from '../../../test/app/builders';
 import { mockRoute } from '../../../test/app/fakeServer';
 import { renderApp } from '../../../test/app/renderApp';
+import { refetchQueries } from '../../api';
+
+// swr would otherwise reuse the previous test's request, which is within its deduplication interval.
+beforeEach(() => refetchQueries(storyRoutes.list));
 
 afterEach(() => jest.useRealTimers());
 
