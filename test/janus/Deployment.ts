@@ -14,7 +14,6 @@ import { createLogger } from '../../server/src/core/createLogger';
 import { createSession } from '../../server/src/features/auth';
 import { connectToRoom, createVoiceRoom, type TestRoom } from '../support/rooms';
 import { TestMember } from '../support/TestMember';
-import type { TestServer } from '../support/TestServer';
 import { findFreePort, ServiceProcess } from './ServiceProcess';
 import { JANUS_API_SECRET, startJanus, startRedis, type Janus } from './services';
 
@@ -88,8 +87,7 @@ export class Deployment {
 
   /** A live room. Its owner and the members that `TestRoom` adds are on the first node. */
   createRoom(settings: Partial<RoomSettings> = {}) {
-    const memberSource = { createMember: () => this.createMember() };
-    return createVoiceRoom(memberSource as unknown as TestServer, { settings });
+    return createVoiceRoom({ createMember: () => this.createMember() }, { settings });
   }
 
   async addListener(room: TestRoom, nodeIndex: number) {

@@ -15,6 +15,8 @@ import type { MemberFields } from '../../dev/server/createMember';
 import type { TestMember, TestSocket } from './TestMember';
 import type { TestServer } from './TestServer';
 
+type MemberSource = Pick<TestServer, 'createMember'>;
+
 export const DEFAULT_ROOM_SETTINGS: RoomSettings = {
   title: 'Şevbihêrk',
   background: 'hawraman',
@@ -65,7 +67,7 @@ export class TestRoom {
   readonly id: string;
 
   constructor(
-    private readonly server: TestServer,
+    private readonly server: MemberSource,
     readonly owner: RoomClient,
   ) {
     this.id = owner.roomId;
@@ -127,7 +129,7 @@ interface VoiceRoomOptions {
 
 /** Creates a live voice room through the API, with its owner connected on seat 0. */
 export async function createVoiceRoom(
-  server: TestServer,
+  server: MemberSource,
   { owner, settings, speakerCount = 1, listenerCount = 0 }: VoiceRoomOptions = {},
 ) {
   const ownerMember = owner ?? (await server.createMember());
