@@ -1,3 +1,3 @@
 export function createDatePicker() {
-  return {};
+  return { kind: 'dialog', pickDateTime: jest.fn(async (initialValue: Date) => initialValue) };
 }
