@@ -12,6 +12,7 @@ import { computeDisplayedDistanceKm, type CommunityEvent } from '@diwan/contract
 
 import { Column, Icon, Pill, Row, Scene, Text } from '../../components';
 import { formatClockTime, formatDate, formatNumber, useTranslation } from '../../locale';
+import { useTheme } from '../../theme';
 import { useStyles } from './events.styles';
 import { useOrigin } from './originStore';
 
@@ -27,6 +28,8 @@ export function EventPoster({ event, isHero }: EventPosterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const origin = useOrigin();
+  // Arabic script has no abbreviated month names.
+  const monthTemplate = useTheme().isRtl ? 'MMMM' : 'MMM';
 
   return (
     <View style={[styles.poster, isHero && styles.hero]}>
@@ -35,7 +38,7 @@ export function EventPoster({ event, isHero }: EventPosterProps): ReactElement {
       <Row gap="xs" align="flex-start">
         <View style={styles.dateTile}>
           <Text variant="caption" weight="bold" color="accent" align="center">
-            {formatDate(event.startsAt, 'MMM')}
+            {formatDate(event.startsAt, monthTemplate)}
           </Text>
           <Text variant="heading" align="center">
             {formatDate(event.startsAt, 'D')}
