@@ -16,7 +16,7 @@ import { useTheme } from '../../theme';
 import { useStyles } from './events.styles';
 import { useOrigin } from './originStore';
 
-const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.4)', 'rgba(0, 0, 0, 0.78)'] as const;
+const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.25)', 'rgba(0, 0, 0, 0.78)'] as const;
 
 interface EventPosterProps {
   event: CommunityEvent;
@@ -33,7 +33,7 @@ export function EventPoster({ event, isHero }: EventPosterProps): ReactElement {
 
   return (
     <View style={[styles.poster, isHero && styles.hero]}>
-      <Scene name={event.background} focusPercent={50} />
+      <Scene name={event.background} />
       <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
       <Row gap="xs" align="flex-start">
         <View style={styles.dateTile}>

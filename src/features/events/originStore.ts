@@ -24,6 +24,11 @@ export function setOrigin(origin: Origin): void {
   useOriginStore.setState({ origin });
 }
 
+/** A chosen city stays for the next visit. The device's cell is read again. */
+export function clearDeviceOrigin(): void {
+  if (!useOriginStore.getState().origin?.cityId) clearOrigin();
+}
+
 export function clearOrigin(): void {
   useOriginStore.setState({ origin: undefined });
 }

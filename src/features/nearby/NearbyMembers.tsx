@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -26,6 +27,9 @@ import { Radar } from './Radar';
 import { RadiusSlider } from './RadiusSlider';
 import { useRadiusKm } from './radiusStore';
 
+/** On a shorter screen, the radar would push every member below the fold. */
+const MIN_RADAR_SCREEN_HEIGHT = 700;
+
 interface NearbyMembersProps {
   cell: Coordinates;
   version: number;
@@ -34,6 +38,7 @@ interface NearbyMembersProps {
 export function NearbyMembers({ cell, version }: NearbyMembersProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasSpaceForRadar = useWindowDimensions().height >= MIN_RADAR_SCREEN_HEIGHT;
   const radiusKm = useDebouncedValue(useRadiusKm());
   const query = usePagedQuery(nearbyRoutes.listMembers, { query: { radiusKm } });
   const [hide, isHiding] = useAsyncAction(async () => {
@@ -69,7 +74,7 @@ export function NearbyMembers({ cell, version }: NearbyMembersProps): ReactEleme
         )}
         header={
           <Column gap="sm" style={styles.listHeader}>
-            <Radar users={query.items?.map(member => member.user)} />
+            {hasSpaceForRadar && <Radar users={query.items?.map(member => member.user)} />}
             <Section>
               <RadiusSlider />
               <SwitchRow

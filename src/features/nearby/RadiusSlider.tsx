@@ -23,7 +23,7 @@ export function RadiusSlider(): ReactElement {
   const styles = useStyles();
   const { color, isRtl } = useTheme();
   const radiusKm = useRadiusKm();
-  // The native slider jumps back when its `value` follows a drag.
+  // The slider is uncontrolled: `value` only positions its thumb at first.
   const [initialIndex] = useState(RADIUS_STEPS_KM.indexOf(radiusKm));
   const radiusText = t('nearby.within', { value: radiusKm });
 
@@ -37,9 +37,9 @@ export function RadiusSlider(): ReactElement {
       </Row>
       <View style={styles.sliderTrack}>
         <Slider
-          aria-label={t('nearby.radius')}
+          accessibilityLabel={t('nearby.radius')}
           aria-valuenow={RADIUS_STEPS_KM.indexOf(radiusKm)}
-          aria-valuetext={radiusText}
+          accessibilityValue={{ text: radiusText }}
           value={initialIndex}
           maximumValue={RADIUS_STEPS_KM.length - 1}
           step={1}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -11,6 +11,7 @@ import { EmptyState, IconButton, Screen, SegmentedControl } from '../../../compo
 import { useTranslation } from '../../../locale';
 import type { ScreenProps } from '../../../navigation/AppFeature';
 import { useStyles } from '../events.styles';
+import { clearDeviceOrigin } from '../originStore';
 import { EventList } from './EventList';
 import { UpcomingEvents } from './UpcomingEvents';
 
@@ -37,6 +38,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('upcoming');
+  useEffect(() => clearDeviceOrigin, []);
 
   return (
     <Screen
