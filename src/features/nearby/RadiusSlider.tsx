@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import Slider from '@react-native-community/slider';
 
@@ -35,7 +35,8 @@ export function RadiusSlider(): ReactElement {
           {radiusText}
         </Text>
       </Row>
-      <View style={styles.sliderTrack}>
+      {/* `inverted` mirrors the track, and a natively mirrored layout would mirror it back. */}
+      <View style={I18nManager.isRTL ? styles.sliderTrack : undefined}>
         <Slider
           accessibilityLabel={t('nearby.radius')}
           aria-valuenow={RADIUS_STEPS_KM.indexOf(radiusKm)}
