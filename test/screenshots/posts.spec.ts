@@ -96,6 +96,7 @@ defineScreenshots('post states', async ({ server, openApp, t, capture }) => {
   const { id: postId } = await createPost(author, 'Rojbaş, hevalno!');
   const member = await server.createMember({ status: 'suspended' });
   const page = await openApp({ member, path: `post/${postId}` });
+  await getSheetButton(page, t('safety.suspension.acknowledge')).click();
   await page.getByText(t('posts.comments.empty')).waitFor();
   await capture(page, 'post-5-suspended');
 

@@ -7,10 +7,6 @@ import { POST_MAX_LENGTH, postEvents, postRoutes } from '@diwan/contract';
 import { buildAccount, buildPage, buildUser } from '../../../test/app/builders';
 import { emitEvent, mockRoute } from '../../../test/app/fakeServer';
 import { renderApp } from '../../../test/app/renderApp';
-import { refetchQueries } from '../../api';
-
-// swr would otherwise reuse the previous test's request, which is within its deduplication interval.
-beforeEach(() => refetchQueries(postRoutes.listFeed));
 
 function buildPost(fields = {}) {
   return {
@@ -27,9 +23,9 @@ function buildPost(fields = {}) {
   };
 }
 
-async function openFeed(post = buildPost(), account = buildAccount()) {
+async function openFeed(post = buildPost()) {
   mockRoute(postRoutes.listFeed, buildPage([post]));
-  const app = await renderApp({ account });
+  const app = await renderApp();
   await app.navigate('Home', { screen: 'FeedTab' });
   await screen.findByText(post.text);
   return app;
@@ -101,9 +97,10 @@ test('text above the limit is kept and cannot be posted', async () => {
 });
 
 test('a suspended member gets the notice in place of the composer', async () => {
-  await openFeed(buildPost(), buildAccount({ status: 'suspended' }));
+  const { navigate } = await renderApp({ account: buildAccount({ status: 'suspended' }) });
+  fireEvent.press(await screen.findByLabelText('I understand'));
 
-  fireEvent.press(screen.getByLabelText('Write a post'));
+  await navigate('PostComposer');
 
   expect(await screen.findByText(/Your account is suspended/)).toBeOnTheScreen();
   expect(screen.queryByLabelText("What's on your mind?")).toBeNull();

@@ -5,10 +5,6 @@ import { storyRoutes } from '@diwan/contract';
 import { buildPage, buildUser } from '../../../test/app/builders';
 import { mockRoute } from '../../../test/app/fakeServer';
 import { renderApp } from '../../../test/app/renderApp';
-import { refetchQueries } from '../../api';
-
-// swr would otherwise reuse the previous test's request, which is within its deduplication interval.
-beforeEach(() => refetchQueries(storyRoutes.list));
 
 afterEach(() => jest.useRealTimers());
 
