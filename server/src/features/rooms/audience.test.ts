@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
-import { PAGE_SIZE, roomCommands, roomEvents, roomRoutes, userRoutes } from '@diwan/contract';
+import {
+  PAGE_SIZE,
+  roomCommands,
+  roomEvents,
+  roomRoutes,
+  seatCommands,
+  userRoutes,
+} from '@diwan/contract';
 
 import {
   createBlock,
@@ -65,6 +72,44 @@ test('leaves a blocked member out of previews and entrances', async () => {
 
   expect(await getAudienceEventText(blocker, 2)).not.toContain(blocked.id);
   expect(await getAudienceEventText(room.owner, 2)).toContain(blocked.id);
+});
+
+describe('a block with a hidden listener', () => {
+  test('does not show the listener in the snapshot', async () => {
+    const room = await createVoiceRoom(server);
+    const [hidden, blocker] = [await addHiddenListener(room), await room.connectOutsider()];
+    await createBlock(server, blocker.id, hidden.id);
+
+    const snapshot = await blocker.join();
+
+    expect(JSON.stringify(snapshot)).not.toContain(hidden.id);
+  });
+
+  test('sends no event when the listener arrives', async () => {
+    const room = await createVoiceRoom(server);
+    const [hidden, blocker] = [await room.connectOutsider(), await room.connectOutsider()];
+    await hidden.member.call(userRoutes.updateSettings, { body: { isListeningHidden: true } });
+    await createBlock(server, blocker.id, hidden.id);
+    await blocker.join();
+
+    await hidden.join();
+
+    await blocker.socket.flush();
+    expect(blocker.socket.getEvents(roomEvents.blocksUpdated)).toEqual([]);
+  });
+
+  test('silences the listener once they take a seat', async () => {
+    const room = await createVoiceRoom(server);
+    const [hidden, blocker] = [await addHiddenListener(room), await room.connectOutsider()];
+    await createBlock(server, blocker.id, hidden.id);
+    await blocker.join();
+
+    await hidden.send(seatCommands.request, {});
+    await room.owner.send(seatCommands.answerRequest, { userId: hidden.id, isApproved: true });
+
+    const { blockedUserIds } = await blocker.socket.waitForEvent(roomEvents.blocksUpdated);
+    expect(blockedUserIds).toEqual([hidden.id]);
+  });
 });
 
 test('pages the listeners in order of arrival', async () => {

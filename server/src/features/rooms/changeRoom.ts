@@ -2,6 +2,7 @@ import type { Connection, Database, ServerContext } from '../../core';
 import { createRoomEndedError, getActor, type Actor } from './guards';
 import {
   compareStates,
+  publishBlocksOfNewSpeakers,
   publishDetachments,
   publishEnd,
   publishLiveOutcome,
@@ -81,7 +82,9 @@ export async function changeRoom(
   const { change, version, outcome } = result;
   await waitForListeners(context, [
     ...publishDetachments(context, change, version),
-    outcome ? publishLiveOutcome(context, outcome) : publishEnd(context, scope.roomId, version),
+    ...(outcome
+      ? [publishLiveOutcome(context, outcome), publishBlocksOfNewSpeakers(context, outcome)]
+      : [publishEnd(context, scope.roomId, version)]),
   ]);
   return true;
 }

@@ -19,7 +19,8 @@ import {
   createRoomNotFoundError,
 } from './guards';
 import { departRoom } from './leaving';
-import { findViewerSnapshot, listViewers } from './repositories/audience';
+import { publishBlocks } from './publishChange';
+import { findViewerSnapshot } from './repositories/audience';
 import { clearInvitation } from './repositories/memberships';
 import { listVisibleMessages } from './repositories/messages';
 import {
@@ -103,17 +104,6 @@ async function attachConnection(context: ServerContext, request: JoinRequest): P
   return attachConnection(context, request);
 }
 
-/** Tells each of `userIds` which participants their device must silence. */
-export async function publishBlocks(
-  context: ServerContext,
-  roomId: string,
-  userIds: readonly string[],
-): Promise<void> {
-  const viewers = await listViewers(context.db, roomId, userIds);
-  for (const { socketId, version, blockedUserIds } of viewers)
-    context.realtime.emit(socketId, roomEvents.blocksUpdated, { roomId, version, blockedUserIds });
-}
-
 async function announceEntrance(
   context: ServerContext,
   roomId: string,
@@ -154,7 +144,8 @@ export async function joinRoom(
   }
 
   const { viewer, blockedUserIds, listenerCount, entrance } = own;
-  await publishBlocks(context, roomId, blockedUserIds);
+  // The event alone would tell its recipients that a hidden listener has arrived.
+  if (entrance) await publishBlocks(context, roomId, blockedUserIds);
   if (isNew && !isRejoin && entrance) await announceEntrance(context, roomId, entrance);
 
   const { version, details, seats, watchState } = state;

@@ -3,10 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { roomEvents, type Seat, type UserSummary } from '@diwan/contract';
 
 import type { ServerContext } from '../../core';
+import { listBlockedUserIds } from '../users';
 import { getRoomChannel } from './channels';
 import { getEventBatcher } from './EventBatcher';
 import { buildMediaState } from './mediaState';
-import type { ViewerRow } from './repositories/audience';
+import { listViewers, type ViewerRow } from './repositories/audience';
 import type { RoomState } from './repositories/roomState';
 import type { RoomChange } from './RoomChange';
 
@@ -126,6 +127,27 @@ function publishPrivateEvents(
     roomEvents.seatRequestsUpdated,
     { ...event, seatRequests: after.seatRequests },
   );
+}
+
+/** Tells each of `userIds` which participants their device must silence. */
+export async function publishBlocks(
+  context: ServerContext,
+  roomId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  const viewers = await listViewers(context.db, roomId, userIds);
+  for (const { socketId, version, blockedUserIds } of viewers)
+    context.realtime.emit(socketId, roomEvents.blocksUpdated, { roomId, version, blockedUserIds });
+}
+
+/** A hidden listener is in no `blockedUserIds` until they take a seat. */
+export async function publishBlocksOfNewSpeakers(
+  context: ServerContext,
+  { before, after }: LiveOutcome,
+): Promise<void> {
+  const previousIds = listSpeakerIds(before);
+  for (const userId of listSpeakerIds(after).filter(id => !previousIds.includes(id)))
+    await publishBlocks(context, after.details.id, await listBlockedUserIds(context.db, userId));
 }
 
 export async function publishLiveOutcome(

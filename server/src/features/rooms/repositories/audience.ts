@@ -30,13 +30,18 @@ function selectListenerPreview(roomId: string): RawBuilder<UserSummary[]> {
   ))`;
 }
 
-/** The participants of the same room who have a block with the participant aliased as `viewer`. */
+/**
+ * The participants of the same room who have a block with the participant aliased as `viewer`.
+ * Hidden listeners are left out, or blocking a member would reveal which room they listen to.
+ */
 const selectBlockedUserIds = sql<string[]>`ARRAY(
   SELECT other.id FROM (
     SELECT blocked_id AS id FROM blocks WHERE blocker_id = viewer.user_id
     UNION SELECT blocker_id FROM blocks WHERE blocked_id = viewer.user_id
   ) other
   JOIN room_participants ON user_id = other.id AND room_id = viewer.room_id
+  WHERE seat_index IS NOT NULL
+    OR NOT (SELECT is_listening_hidden FROM private_profiles WHERE user_id = other.id)
 )`;
 
 const selectViewerState = sql<ViewerState>`json_build_object(
