@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import Timer from 'lucide-react-native/icons/timer';
 
 import { ROOM_MESSAGE_MAX_LENGTH, SLOW_MODE_INTERVAL_MS } from '@diwan/contract';
 
-import { ApiError, createIdempotencyKey, useIsConnected } from '../../api';
+import { ApiError, useIdempotencyKey, useIsConnected } from '../../api';
 import { Icon, MessageComposer, Row, Text } from '../../components';
 import { useTranslation } from '../../locale';
 import { sendMessage } from './messageQueries';
@@ -35,17 +35,13 @@ export function SlowModeComposer({ roomId, onSent }: SlowModeComposerProps): Rea
   const isConnected = useIsConnected();
   const [remainingSeconds, startCountdown] = useCountdown();
   const [isSending, setIsSending] = useState(false);
-  /** Kept after a failure: the line may have arrived, and sending it again must not double it. */
-  const attempt = useRef<{ text: string; idempotencyKey: string }>(undefined);
+  const sendOnce = useIdempotencyKey();
   const isWaiting = remainingSeconds > 0;
 
   async function sendText(text: string): Promise<void> {
-    if (attempt.current?.text !== text)
-      attempt.current = { text, idempotencyKey: createIdempotencyKey() };
     setIsSending(true);
     try {
-      await sendMessage(roomId, text, attempt.current.idempotencyKey);
-      attempt.current = undefined;
+      await sendOnce(text, idempotencyKey => sendMessage(roomId, text, idempotencyKey));
       startCountdown(SLOW_MODE_INTERVAL_MS);
       onSent();
     } catch (error) {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import {
   regionalRoomCommands,
@@ -89,12 +89,19 @@ function useRoomVisit(roomId: string): void {
 export function useLiveMessages(roomId: string): PagedQuery<RoomMessage> {
   const query = usePagedQuery(roomRoutes.listMessages, getInput(roomId));
   useRoomVisit(roomId);
+  const isLoaded = query.items !== undefined;
+  // The first page may have been read before these events. Requesting it again for each event
+  // would never finish in a busy room on a slow connection.
+  const pendingUpdates = useRef<(() => void)[]>([]);
+
+  useEffect(() => {
+    if (isLoaded) pendingUpdates.current.splice(0).forEach(updateCache => updateCache());
+  }, [isLoaded]);
 
   function applyEvent(eventRoomId: string, updateCache: () => void): void {
     if (eventRoomId !== roomId) return;
-    // The first page is still on its way, and may have been read before this event.
-    if (query.items) updateCache();
-    else void query.refresh();
+    if (isLoaded) updateCache();
+    else pendingUpdates.current.push(updateCache);
   }
   useSocketEvent(roomEvents.messageNew, event =>
     applyEvent(event.roomId, () => addCachedMessage(event.message)),

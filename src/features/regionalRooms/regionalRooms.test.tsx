@@ -78,6 +78,21 @@ test('a line of a voice room does not appear', async () => {
   expect(screen.queryByText('Voice line')).toBeNull();
 });
 
+test('a line that arrives before the first page is added without another request', async () => {
+  let resolvePage;
+  const firstPage = new Promise(resolve => (resolvePage = resolve));
+  const listMessages = mockRoute(roomRoutes.listMessages, () => firstPage);
+  const { navigate } = await renderApp();
+  await navigate('RegionalRoom', { roomId, region: 'bakur' });
+  await waitFor(() => expect(listMessages).toHaveBeenCalled());
+  await emitEvent(roomEvents.messageNew, { roomId, message: buildMessage({ text: 'Early line' }) });
+
+  resolvePage(buildPage());
+
+  expect(await screen.findByText('Early line')).toBeOnTheScreen();
+  expect(listMessages).toHaveBeenCalledTimes(1);
+});
+
 test('a line that was deleted while offline disappears on reconnect', async () => {
   const { listMessages, enter } = await openRoom({ messages: [buildMessage()] });
   await setConnected(false);
