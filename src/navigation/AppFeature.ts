@@ -19,6 +19,8 @@ export interface ScreenDefinition<Name extends keyof RootRoutes> {
   component: ComponentType<ScreenProps<Name>>;
   /** The deep link after `diwan://`, such as `room/:roomId`. */
   path?: string;
+  /** Opening it again returns to the screen that is already in the stack. */
+  isSingleInstance?: boolean;
   options?: NativeStackNavigationOptions;
 }
 

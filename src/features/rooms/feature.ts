@@ -12,6 +12,7 @@ export const roomsFeature: AppFeature = {
     VoiceRoom: {
       component: VoiceRoomScreen,
       path: 'room/:roomId',
+      isSingleInstance: true,
       options: { animation: 'slide_from_bottom' },
     },
   },

@@ -1,7 +1,9 @@
+import { AppState } from 'react-native';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 
-import { roomCommands, roomEvents, roomRoutes, seatCommands } from '@diwan/contract';
+import { authRoutes, roomCommands, roomEvents, roomRoutes, seatCommands } from '@diwan/contract';
 
 import { buildAccount, buildPage, buildUser } from '../../../test/app/builders';
 import { emitEvent, mockCommand, mockRoute, setConnected } from '../../../test/app/fakeServer';
@@ -12,8 +14,12 @@ import {
   buildSnapshot,
   ROOM_ID,
 } from '../../../test/app/roomBuilders';
+import { signOut, startSession } from '../../api';
+import { applyBlock } from '../people/blocking';
 import { stopRoomMedia, updateRoomMedia, useIsSpeaking } from '../roomMedia';
 import { useMediaStore } from '../roomMedia/mediaStore';
+import { startCamera } from './session/roomActions';
+import { useRoomStore } from './session/roomStore';
 
 // `useIsSpeaking` runs once for each render of a seat's ring, so its calls count those renders.
 jest.mock('../roomMedia', () => {
@@ -30,7 +36,10 @@ jest.mock('../roomMedia', () => {
 const account = buildAccount();
 const owner = buildUser({ displayName: 'Azad' });
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 async function openRoom(snapshot = buildSnapshot({ speakers: [owner] })) {
   const join = mockCommand(roomCommands.join, snapshot);
@@ -48,6 +57,15 @@ async function openRoomAndUnmute() {
   return { ...app, setSelfMuted };
 }
 
+async function openRoomWithCamera() {
+  const setCameraOn = mockCommand(seatCommands.setCameraOn);
+  const app = await openRoom(buildSnapshot({ speakers: [owner, account.profile] }));
+  await act(startCamera);
+  await updateOwnSeat(2, { isCameraOn: true });
+  expect(getMediaIntent().isCameraOn).toBe(true);
+  return { ...app, setCameraOn };
+}
+
 function updateOwnSeat(version, speakerFields) {
   return emitEvent(roomEvents.seatUpdated, {
     roomId: ROOM_ID,
@@ -57,7 +75,7 @@ function updateOwnSeat(version, speakerFields) {
 }
 
 async function press(label) {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+  await act(async () => void fireEvent.press(screen.getByLabelText(label)));
 }
 
 function getMediaIntent() {
@@ -210,6 +228,118 @@ test('a blocked speaker is silenced', async () => {
   });
 
   expect(getMediaIntent().silencedUserIds).toEqual([owner.id]);
+});
+
+test('a block removes the lines of an author who has left', async () => {
+  const message = buildRoomMessage('Silav');
+  await openRoom(buildSnapshot({ speakers: [owner], messages: [message] }));
+
+  await act(async () => applyBlock(message.author.id));
+
+  expect(screen.queryByText('Silav')).toBeNull();
+});
+
+test('an unmute right after a mute opens the microphone', async () => {
+  const { setSelfMuted } = await openRoomAndUnmute();
+  setSelfMuted.mockReturnValue(new Promise(() => {}));
+  await press('Mute');
+  await press('Unmute');
+
+  await updateOwnSeat(3, { isSelfMuted: true });
+  await updateOwnSeat(4, { isSelfMuted: false });
+
+  expect(getMediaIntent().isMicrophoneOpen).toBe(true);
+});
+
+test('a force-mute cancels an unmute that had not taken effect', async () => {
+  mockCommand(seatCommands.setSelfMuted);
+  await openRoom(buildSnapshot({ speakers: [owner, account.profile] }));
+  await press('Unmute');
+  await updateOwnSeat(2, { isForceMuted: true });
+
+  await updateOwnSeat(3, { isSelfMuted: false });
+
+  expect(getMediaIntent().isMicrophoneOpen).toBe(false);
+});
+
+test('a phone call silences the sound of a room-wide effect', async () => {
+  await openRoom();
+  await act(async () => useRoomStore.setState({ isInterrupted: true }));
+
+  await emitEvent(roomEvents.effectTriggered, { roomId: ROOM_ID, version: 1, effect: 'petals' });
+
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+});
+
+test('minimizing the room turns the camera off', async () => {
+  const { setCameraOn } = await openRoomWithCamera();
+
+  await press('Minimize');
+
+  expect(getMediaIntent().isCameraOn).toBe(false);
+  expect(setCameraOn).toHaveBeenLastCalledWith({ roomId: ROOM_ID, isCameraOn: false });
+});
+
+test('leaving the app turns the camera off', async () => {
+  await openRoomWithCamera();
+  AppState.currentState = 'background';
+
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+  });
+
+  await waitFor(() => expect(getMediaIntent().isCameraOn).toBe(false), { timeout: 10_000 });
+});
+
+test('opening the room from a screen above it returns to its one screen', async () => {
+  const { navigate } = await openRoom();
+  await navigate('Passkeys');
+
+  await navigate('VoiceRoom', { roomId: ROOM_ID });
+
+  expect(screen.getAllByLabelText('Minimize', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('closing the screen of another room before it is entered keeps the current room', async () => {
+  let resolvePreview;
+  mockCommand(roomCommands.previewLeave, () => new Promise(resolve => (resolvePreview = resolve)));
+  const { navigate, join } = await openRoom(buildSnapshot({ speakers: [account.profile] }));
+  await navigate('VoiceRoom', { roomId: 'another-room' });
+  await press('Close');
+
+  await act(async () => resolvePreview({ willEndRoom: false }));
+
+  expect(join).toHaveBeenCalledTimes(1);
+});
+
+test('signing out tells the server that the member has left', async () => {
+  const leave = mockCommand(roomCommands.leave);
+  mockRoute(authRoutes.signOut);
+  await openRoom();
+
+  await act(signOut);
+
+  expect(leave).toHaveBeenCalledWith({ roomId: ROOM_ID });
+});
+
+test('the next account does not enter the room of the previous one', async () => {
+  mockRoute(authRoutes.signOut);
+  const { join } = await openRoom();
+  await act(signOut);
+
+  await act(() => startSession({ token: 'next', account: buildAccount() }));
+
+  expect(await screen.findByText('Live now')).toBeOnTheScreen();
+  expect(join).toHaveBeenCalledTimes(1);
+});
+
+test('an unmounted app does not end the room of its host', async () => {
+  const leave = mockCommand(roomCommands.leave);
+  await openRoom(buildSnapshot({ speakers: [account.profile] }));
+
+  screen.unmount();
+
+  expect(leave).not.toHaveBeenCalled();
 });
 
 describe('render counts', () => {

@@ -1,2 +1,3 @@
+export { setApprovedVideo } from './approvedVideo';
 export { WatchLinkSheet } from './WatchLinkSheet';
 export { WatchPlayer } from './WatchPlayer';

@@ -11,7 +11,12 @@ import { useTranslation } from '../../../locale';
 import { Entrances, FloatingReactions, RoomEffectLayer } from '../../roomEffects';
 import { WatchPlayer } from '../../watch';
 import { SeatGrid } from '../seats/SeatGrid';
-import { selectOwnRole, useIsInputPaused, useRoomStore } from '../session/roomStore';
+import {
+  selectIsPlaybackSilenced,
+  selectOwnRole,
+  useIsInputPaused,
+  useRoomStore,
+} from '../session/roomStore';
 import { useSnapshot } from '../session/useSnapshot';
 import { RoomSheets } from '../sheets/RoomSheets';
 import { ChatStrip } from './ChatStrip';
@@ -19,6 +24,7 @@ import { useStyles } from './LiveRoom.styles';
 import { RoomControls } from './RoomControls';
 import { RoomHeader } from './RoomHeader';
 import { PinnedNotice, RoomToolbar } from './RoomToolbar';
+import { useStopHiddenCamera } from './useStopHiddenCamera';
 
 function PausableArea({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
@@ -50,7 +56,7 @@ function SharedPlayer({ roomId }: { roomId: string }): ReactElement | null {
   const styles = useStyles();
   const watchState = useSnapshot(snapshot => snapshot.watchState);
   const canControl = canModerateRoom(useRoomStore(selectOwnRole));
-  const isPlaybackMuted = useRoomStore(state => state.isPlaybackMuted);
+  const isPlaybackMuted = useRoomStore(selectIsPlaybackSilenced);
   return (
     watchState && (
       <View style={styles.watch}>
@@ -89,16 +95,14 @@ function StatusPills(): ReactElement {
 
 function Effects({ roomId }: { roomId: string }): ReactElement {
   return (
-    <RoomEffectLayer
-      roomId={roomId}
-      isPlaybackMuted={useRoomStore(state => state.isPlaybackMuted)}
-    />
+    <RoomEffectLayer roomId={roomId} isPlaybackMuted={useRoomStore(selectIsPlaybackSilenced)} />
   );
 }
 
 /** Reads no room state itself: each part subscribes to its own slice. */
 export function LiveRoom({ roomId }: { roomId: string }): ReactElement {
   const styles = useStyles();
+  useStopHiddenCamera();
   return (
     <>
       <RoomHeader />

@@ -17,10 +17,17 @@ export function useRoomEntry(roomId: string): void {
   if (isCurrentRoom && !hasEntered) setHasEntered(true);
 
   useEffect(() => {
+    let isOpen = true;
     if (useRoomStore.getState().roomId === roomId) enterRoom(roomId);
-    else void confirmLeave().then(isConfirmed => (isConfirmed ? enterRoom(roomId) : closeScreen()));
+    else
+      void confirmLeave().then(isConfirmed => {
+        if (!isOpen) return;
+        if (isConfirmed) enterRoom(roomId);
+        else closeScreen();
+      });
 
     return () => {
+      isOpen = false;
       // Closing the screen minimizes a room, but abandons a join.
       const state = useRoomStore.getState();
       if (state.roomId === roomId && !selectIsInRoom(state)) leaveRoom();

@@ -44,9 +44,12 @@ export function closeMicrophone(): void {
 }
 
 export async function openMicrophone(): Promise<void> {
-  setState({ isMicrophoneRequested: true });
-  if (!(await runRoomCommand(seatCommands.setSelfMuted, { isSelfMuted: false })))
-    setState({ isMicrophoneRequested: false });
+  setState({ isMicrophoneRequested: true, isUnmutePending: true });
+  const isAccepted = await runRoomCommand(seatCommands.setSelfMuted, { isSelfMuted: false });
+  setState(state => ({
+    isMicrophoneRequested: state.isMicrophoneRequested && isAccepted,
+    isUnmutePending: false,
+  }));
 }
 
 /** Like `closeMicrophone`. */

@@ -1,4 +1,4 @@
-import { roomCommands, roomEvents, type RoomExitReason } from '@diwan/contract';
+import { canModerateRoom, roomCommands, roomEvents, type RoomExitReason } from '@diwan/contract';
 
 import {
   ApiError,
@@ -9,9 +9,11 @@ import {
   subscribeToDisconnect,
   subscribeToEvent,
 } from '../../../api';
+import { getSession } from '../../../store';
+import { subscribeToBlock } from '../../people';
 import { startRoomMedia } from '../../roomMedia';
-import { INITIAL_ROOM_STATE, selectIsInRoom, useRoomStore } from './roomStore';
-import { applyUpdate, UPDATE_RULES, type SnapshotUpdate } from './snapshotUpdates';
+import { INITIAL_ROOM_STATE, selectIsInRoom, selectOwnRole, useRoomStore } from './roomStore';
+import { applyUpdate, omitAuthors, UPDATE_RULES, type SnapshotUpdate } from './snapshotUpdates';
 
 const RETRY_BASE_DELAY_MS = 500;
 const RETRY_MAX_DELAY_MS = 8000;
@@ -103,7 +105,7 @@ export function leaveRoom(): void {
 export function enterRoom(roomId: string): void {
   const state = getState();
   if (state.roomId === roomId && (selectIsInRoom(state) || state.status === 'joining')) return;
-  if (selectIsInRoom(state)) leaveRoom();
+  if (state.roomId !== roomId) leaveRoom();
   if (unreportedRoomId === roomId) unreportedRoomId = undefined;
   setState({ ...INITIAL_ROOM_STATE, status: 'joining', roomId });
   void fetchSnapshot();
@@ -117,6 +119,13 @@ function handleConnect(): void {
   if (getState().status === 'joining' || selectIsInRoom(getState())) void fetchSnapshot();
 }
 
+/** `blockedUserIds` names neither a hidden listener nor an author who has left. */
+function removeMessagesOfUser(userId: string): void {
+  const { snapshot } = getState();
+  if (snapshot)
+    setState({ snapshot: { ...snapshot, messages: omitAuthors(snapshot.messages, [userId]) } });
+}
+
 /** Keeps the room store in step with the server. Returns the function that stops that and forgets the room. */
 export function startRoomConnection(): () => void {
   const unsubscribeFunctions = [
@@ -126,6 +135,7 @@ export function startRoomConnection(): () => void {
     subscribeToEvent(roomEvents.exited, ({ roomId, reason }) => {
       if (roomId === getState().roomId) exitRoom(reason);
     }),
+    subscribeToBlock(removeMessagesOfUser),
     subscribeToConnect(handleConnect),
     subscribeToDisconnect(() => {
       if (getState().status === 'joined') setState({ status: 'rejoining' });
@@ -133,7 +143,10 @@ export function startRoomConnection(): () => void {
   ];
   return () => {
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-    leaveRoom();
+    // A render error or a destroyed Android activity also gets here, and must not end a host's room.
+    const isHeldForHost = getSession() !== null && canModerateRoom(selectOwnRole(getState()));
+    if (isHeldForHost) cancelJoin();
+    else leaveRoom();
     unreportedRoomId = undefined;
     setState(INITIAL_ROOM_STATE);
   };

@@ -25,6 +25,8 @@ export interface RoomState {
   /** The member's own choices. Without them, no server state opens the microphone or the camera. */
   isMicrophoneRequested: boolean;
   isCameraRequested: boolean;
+  /** True until the server has answered an unmute. */
+  isUnmutePending: boolean;
   /** "Mute all" and "mute for me". Neither leaves the device. */
   isPlaybackMuted: boolean;
   locallyMutedUserIds: string[];
@@ -40,6 +42,7 @@ export const INITIAL_ROOM_STATE: RoomState = {
   joinError: undefined,
   isMicrophoneRequested: false,
   isCameraRequested: false,
+  isUnmutePending: false,
   isPlaybackMuted: false,
   locallyMutedUserIds: [],
   isInterrupted: false,
@@ -70,6 +73,11 @@ export function selectIsMicrophoneOpen(state: RoomState): boolean {
 
 export function selectIsCameraOn(state: RoomState): boolean {
   return state.isCameraRequested && selectOwnSpeaker(state)?.isCameraOn === true;
+}
+
+/** Applies to voices, effect sounds and the shared video alike. */
+export function selectIsPlaybackSilenced(state: RoomState): boolean {
+  return state.isPlaybackMuted || state.isInterrupted;
 }
 
 export function useIsInRoom(): boolean {

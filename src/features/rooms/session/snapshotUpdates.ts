@@ -41,6 +41,10 @@ function appendMessage(messages: RoomMessage[], message: RoomMessage): RoomMessa
     : [...messages, message].slice(-MAX_MESSAGE_COUNT);
 }
 
+export function omitAuthors(messages: RoomMessage[], userIds: string[]): RoomMessage[] {
+  return messages.filter(({ author }) => !userIds.includes(author.id));
+}
+
 /** Each rule replaces only what changed, so that the other parts keep their identity and do not re-render. */
 export const UPDATE_RULES: UpdateRule[] = [
   defineRule(roomEvents.updated, ({ details }) => ({ details }), { isVersioned: true }),
@@ -57,7 +61,7 @@ export const UPDATE_RULES: UpdateRule[] = [
   defineRule(roomEvents.seatRequestsUpdated, ({ seatRequests }) => ({ seatRequests })),
   defineRule(roomEvents.blocksUpdated, ({ blockedUserIds }, { messages }) => ({
     blockedUserIds,
-    messages: messages.filter(({ author }) => !blockedUserIds.includes(author.id)),
+    messages: omitAuthors(messages, blockedUserIds),
   })),
   defineRule(roomEvents.messageNew, ({ message }, { messages }) => ({
     messages: appendMessage(messages, message),

@@ -17,6 +17,7 @@ import {
   selectIsCameraOn,
   selectIsInRoom,
   selectIsMicrophoneOpen,
+  selectIsPlaybackSilenced,
   selectOwnSpeaker,
   useRoomStore,
   type RoomState,
@@ -33,7 +34,7 @@ function buildMediaIntent(state: RoomState): RoomMediaIntent | null {
     isMicrophoneOpen: selectIsMicrophoneOpen(state),
     isCameraOn: selectIsCameraOn(state),
     audioMode: state.snapshot.details.audioMode,
-    isPlaybackMuted: state.isPlaybackMuted || state.isInterrupted,
+    isPlaybackMuted: selectIsPlaybackSilenced(state),
     silencedUserIds: [
       ...state.locallyMutedUserIds,
       ...state.snapshot.blockedUserIds,
@@ -47,11 +48,10 @@ function buildMediaIntent(state: RoomState): RoomMediaIntent | null {
 function reconcileRequests(state: RoomState, previous: RoomState): void {
   if (state.status !== 'joined') return;
   const speaker = selectOwnSpeaker(state);
-  if (
-    selectIsMicrophoneOpen(previous) &&
-    state.isMicrophoneRequested &&
-    !selectIsMicrophoneOpen(state)
-  )
+  // While an unmute is pending, a closed microphone is the result of the member's previous tap.
+  const isClosedByServer =
+    selectIsMicrophoneOpen(previous) && !selectIsMicrophoneOpen(state) && !state.isUnmutePending;
+  if (state.isMicrophoneRequested && (isClosedByServer || !speaker || speaker.isForceMuted))
     useRoomStore.setState({ isMicrophoneRequested: false });
   if (selectIsCameraOn(previous) && state.isCameraRequested && !selectIsCameraOn(state))
     useRoomStore.setState({ isCameraRequested: false });
