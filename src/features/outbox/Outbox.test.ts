@@ -27,6 +27,8 @@ afterEach(async () => {
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const createError = (code, retryAfterMs?) => new ApiError({ code, message: code, retryAfterMs });
 const listPayloads = sender => sender.mock.calls.map(([item]) => item.payload);
+const listUploadKeys = upload =>
+  upload.mock.calls.map(([{ url }]) => url.match(/idempotencyKey=([^&]+)/)[1]);
 const createOfflineSender = () => jest.fn().mockRejectedValue(createError('NETWORK'));
 
 async function startOutbox(sender?, userId = 'rojin') {
@@ -186,6 +188,34 @@ test('a file that was uploaded before a failure is not uploaded again', async ()
 
   expect(uploadedMedia).toEqual([{ id: 'first' }, { id: 'second' }]);
   expect(upload).toHaveBeenCalledTimes(3);
+});
+
+test('an upload without a reply is repeated under the same key', async () => {
+  const upload = mockRoute(mediaRoutes.upload, { id: 'media' });
+  upload.mockRejectedValueOnce({ code: 'NETWORK' });
+  const outbox = await startOutbox((_item, { uploadFiles }) => uploadFiles('post'));
+
+  await enqueueNotes(outbox, ['one'], { files: ['file:///cache/1'] });
+  await advanceTime(1000);
+
+  const [firstKey] = listUploadKeys(upload);
+  expect(listUploadKeys(upload)).toEqual([firstKey, firstKey]);
+});
+
+test('a retry uploads a file again under a new key, since the server may have purged it', async () => {
+  const upload = mockRoute(mediaRoutes.upload, { id: 'media' });
+  const outbox = await startOutbox(async (_item, { uploadFiles }) => {
+    await uploadFiles('post');
+    throw createError('SUSPENDED');
+  });
+  await enqueueNotes(outbox, ['one'], { files: ['file:///cache/1'] });
+
+  await outbox.retryItem(outbox.items[0].id);
+  await advanceTime();
+
+  const [firstKey, secondKey] = listUploadKeys(upload);
+  expect(upload).toHaveBeenCalledTimes(2);
+  expect(secondKey).not.toBe(firstKey);
 });
 
 test.each([

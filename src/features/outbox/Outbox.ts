@@ -97,8 +97,8 @@ export class Outbox {
       errorCode: undefined,
       expiresAt: Date.now() + OUTBOX_LIFETIME_MS,
       progress: 0,
-      // The server purges uploads that nothing refers to.
-      files: item.files.map(({ id, uri }) => ({ id, uri })),
+      // The server purges unattached uploads, and rejects the idempotency key of a purged one.
+      files: item.files.map(({ id, uri }) => ({ id, uri, uploadKey: createIdempotencyKey() })),
     });
     this.getLane(item).retryAt = 0;
     this.dispatchItems();
@@ -222,7 +222,7 @@ export class Outbox {
       const media = await uploadMedia({
         bytes,
         purpose,
-        idempotencyKey: file.id,
+        idempotencyKey: file.uploadKey,
         onProgress: fraction =>
           this.applyChanges(itemId, { progress: (index + fraction) / files.length }),
       });

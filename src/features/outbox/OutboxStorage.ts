@@ -40,7 +40,7 @@ export class OutboxStorage {
     for (const source of sources) {
       const id = createIdempotencyKey();
       await getPlatform().files.saveFile(`${this.directory}/${itemId}/${id}`, source);
-      files.push({ id, uri: await this.getFileUri(itemId, id) });
+      files.push({ id, uri: await this.getFileUri(itemId, id), uploadKey: createIdempotencyKey() });
     }
     return files;
   }

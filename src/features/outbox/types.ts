@@ -6,8 +6,10 @@ import type { ApiError } from '../../api';
 export type FileSource = string | Uint8Array;
 
 export interface OutboxFile {
-  /** The file's name, and the idempotency key of its upload. */
+  /** The file's name. */
   id: string;
+  /** The idempotency key of its upload. */
+  uploadKey: string;
   /** The outbox's own copy, for previews. */
   uri: string;
   /** Set once uploaded, so that a later attempt does not upload it again. */
