@@ -19,6 +19,9 @@ export function CameraSheet(): ReactElement {
   const styles = useStyles();
   const sheet = useRoomSheet('camera');
   const [facing, setFacing] = useState<CameraType>('front');
+  // A preview that closes while its camera is still opening does not release that camera.
+  const [isPreviewReady, setIsPreviewReady] = useState(false);
+  if (!sheet.isOpen && isPreviewReady) setIsPreviewReady(false);
 
   function publishCamera(): void {
     closeRoomSheet();
@@ -30,7 +33,13 @@ export function CameraSheet(): ReactElement {
     <BottomSheet {...sheet} title={t('rooms.camera.title')}>
       <View style={styles.frame}>
         {/* The preview releases the camera as soon as the sheet closes, so that the room can open it. */}
-        {sheet.isOpen && <CameraView facing={facing} style={styles.video} />}
+        {sheet.isOpen && (
+          <CameraView
+            facing={facing}
+            onCameraReady={() => setIsPreviewReady(true)}
+            style={styles.video}
+          />
+        )}
         <Pill tone="scrim" icon={EyeOff} label={t('rooms.camera.private')} style={styles.badge} />
         <IconButton
           icon={SwitchCamera}
@@ -43,7 +52,12 @@ export function CameraSheet(): ReactElement {
       <Text variant="label" color="textMuted">
         {t('rooms.camera.hint')}
       </Text>
-      <Button icon={Video} label={t('rooms.camera.publish')} onPress={publishCamera} />
+      <Button
+        icon={Video}
+        label={t('rooms.camera.publish')}
+        disabled={!isPreviewReady}
+        onPress={publishCamera}
+      />
     </BottomSheet>
   );
 }
