@@ -43,6 +43,7 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON users (avatar_media_id) WHERE avatar_media_id IS NOT NULL;
+CREATE INDEX ON users (id) WHERE status = 'deleted';
 
 CREATE TABLE follows (
   follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

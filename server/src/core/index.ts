@@ -8,4 +8,4 @@ export type { FeatureHost } from './FeatureHost';
 export { runIdempotently } from './idempotency';
 export { createId, hashWithServerSecret } from './identifiers';
 export { buildPage, PAGE_QUERY_LIMIT } from './pagination';
-export { isVisibleTo } from './visibility';
+export { isVisibleTo, selectHiddenUserIds } from './visibility';

@@ -35,3 +35,12 @@ export function isVisibleTo(viewerId: string, subject: Subject): RawBuilder<SqlB
   }
   return sql<SqlBool>`(${sql.join(conditions, sql` AND `)})`;
 }
+
+/** A subquery of the members for whom `isVisibleTo` is false in the `identity` scope. */
+export function selectHiddenUserIds(viewerId: string): RawBuilder<string> {
+  return sql`(
+    SELECT id FROM users WHERE status = 'deleted'
+    UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+  )`;
+}

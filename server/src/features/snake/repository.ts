@@ -2,7 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { SnakeLeaderboardEntry, SnakeStanding } from '@diwan/contract';
 
-import { isVisibleTo, type Database } from '../../core';
+import { isVisibleTo, selectHiddenUserIds, type Database } from '../../core';
 import type { Tables } from '../../database/schema';
 import { selectUserSummary } from '../users';
 import type { SnakeTables } from './tables';
@@ -74,9 +74,13 @@ export async function findStanding(
     .executeTakeFirst();
   if (!own) return null;
 
-  const { higherCount } = await selectVisibleScores(db, userId, month)
+  // The few members whom `isVisibleTo` hides are excluded as a set, since testing each higher score is slow.
+  const { higherCount } = await db
+    .selectFrom('snakeScores')
     .select(db.fn.countAll<number>().as('higherCount'))
+    .where('month', '=', month)
     .where('score', '>', own.score)
+    .where('userId', 'not in', selectHiddenUserIds(userId))
     .executeTakeFirstOrThrow();
   return { score: own.score, rank: higherCount + 1 };
 }

@@ -213,3 +213,13 @@ test('the leaderboard is empty in the next UTC month', async () => {
 
   expect(await getLeaderboard(member)).toMatchObject({ entries: [], ownStanding: null });
 });
+
+test('a member with a block does not count towards the rank', async () => {
+  const [viewer, blocker] = [await server.createMember(), await server.createMember()];
+  await recordScore(viewer, 100);
+  await recordScore(blocker, 500);
+
+  await insertBlock(blocker, viewer);
+
+  expect((await getLeaderboard(viewer)).ownStanding).toEqual({ score: 100, rank: 1 });
+});
