@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { mutate, SWRConfig } from 'swr';
+import { mutate, SWRConfig, unload } from 'swr';
 import { throttle } from 'throttle-debounce';
 
 import {
@@ -67,7 +67,8 @@ export function recordQueryChange(key: string): void {
 export async function switchQueryCache(userId: string | null): Promise<void> {
   storageKey = null;
   recentKeys.clear();
-  await Promise.all([...cache.keys()].map(key => mutate(key, undefined, { revalidate: false })));
+  // This also discards the responses of requests that the previous account still has in flight.
+  unload({ revalidate: false });
   if (!userId) return;
 
   const userStorageKey = `${getAccountStoragePrefix(userId)}queryCache.v1`;

@@ -45,7 +45,7 @@ export function defineLocalValue<Value>(
     useValue() {
       const { id: userId } = useAccount();
       // swr repeats a failed read, such as one of the secure store while the phone is locked.
-      return useSWRImmutable(getKey(userId), () => readValue(userId), { dedupingInterval: 0 }).data;
+      return useSWRImmutable(getKey(userId), () => readValue(userId)).data;
     },
   };
 }

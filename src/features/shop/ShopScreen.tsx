@@ -99,10 +99,8 @@ function ShopSkeleton(): ReactElement {
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactElement {
   const { t } = useTranslation();
-  // A change of account empties the cache, and a deduplicated request would not fill it again.
-  const productsQuery = useSWR('storeProducts', () => getPlatform().store.products(), {
-    dedupingInterval: 0,
-  });
+
+  const productsQuery = useSWR('storeProducts', () => getPlatform().store.products());
 
   return (
     <Screen title={t('shop.title')} isScrollable>
