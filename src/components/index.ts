@@ -46,3 +46,4 @@ export * from './hooks/useSheet';
 export * from './playSound';
 export * from './hooks/useIsAppActive';
 export { BehindSheets } from './blocks/BehindSheets';
+export * from './hooks/useKeepScreenOn';

@@ -12,7 +12,7 @@ import {
 } from '@diwan/contract';
 
 import { sendCommand, useIsConnected } from '../../../api';
-import { Column, Row, useAsyncAction } from '../../../components';
+import { Column, Row, useAsyncAction, useKeepScreenOn } from '../../../components';
 import { useTheme } from '../../../theme';
 import { BoardArea, UNMIRRORED_STYLE } from '../../games';
 import { Board } from './Board';
@@ -32,6 +32,7 @@ export function Table({
   match: LudoMatch;
   fetchedPosition: LudoPosition;
 }): ReactElement {
+  useKeepScreenOn();
   const styles = useStyles();
   const { spacing } = useTheme();
   const playback = usePlayback(match.id, fetchedPosition);
