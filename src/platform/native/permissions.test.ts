@@ -6,6 +6,8 @@ import { createPermissions } from './permissions';
 
 jest.mock('expo-camera', () => ({
   Camera: {
+    getMicrophonePermissionsAsync: jest.fn(async () => ({ granted: false })),
+    getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
     requestMicrophonePermissionsAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
   },
@@ -47,6 +49,14 @@ test.each([
   apiLevel.mockReturnValue(level);
 
   expect(await createPermissions().request(kind)).toBe('granted');
+});
+
+test('a granted permission is not requested again', async () => {
+  Camera.getMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+  await createPermissions().request('microphone');
+
+  expect(Camera.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a request waits for the open dialog', async () => {

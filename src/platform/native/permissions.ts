@@ -1,7 +1,7 @@
 import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
 
 import { Camera } from 'expo-camera';
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import pLimit from 'p-limit';
 
 import type { PermissionKind, Permissions, PermissionStatus } from '../permissions';
@@ -12,9 +12,17 @@ const ANDROID_STATUSES = {
   never_ask_again: 'blocked',
 } as const;
 
-function mapExpoResponse(response: { granted: boolean; canAskAgain: boolean }): PermissionStatus {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'denied' : 'blocked';
+type ExpoPermissionCall = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
+
+/** Checks first: on Android, even the request for a granted permission pauses the activity. */
+async function requestThroughExpo(
+  check: ExpoPermissionCall,
+  request: ExpoPermissionCall,
+): Promise<PermissionStatus> {
+  if ((await check()).granted) return 'granted';
+  const { granted, canAskAgain } = await request();
+  if (granted) return 'granted';
+  return canAskAgain ? 'denied' : 'blocked';
 }
 
 /** Below `minimumApiLevel`, and on iOS, the capability needs no runtime permission. */
@@ -27,9 +35,15 @@ async function requestOnAndroid(
 }
 
 const PERMISSION_REQUESTS: Record<PermissionKind, () => Promise<PermissionStatus>> = {
-  microphone: () => Camera.requestMicrophonePermissionsAsync().then(mapExpoResponse),
-  camera: () => Camera.requestCameraPermissionsAsync().then(mapExpoResponse),
-  location: () => requestForegroundPermissionsAsync().then(mapExpoResponse),
+  microphone: () =>
+    requestThroughExpo(
+      Camera.getMicrophonePermissionsAsync,
+      Camera.requestMicrophonePermissionsAsync,
+    ),
+  camera: () =>
+    requestThroughExpo(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  location: () =>
+    requestThroughExpo(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
   bluetooth: () => requestOnAndroid('android.permission.BLUETOOTH_CONNECT', 31),
   notifications: () => requestOnAndroid('android.permission.POST_NOTIFICATIONS', 33),
 };
