@@ -53,6 +53,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isActive}
               label={label}
+              accessibilityHint={
+                name === 'ChatsTab' && unreadChatCount > 0
+                  ? t('chats.unread', { value: unreadChatCount })
+                  : undefined
+              }
               onPress={selectTab}
               style={styles.tab}
             >

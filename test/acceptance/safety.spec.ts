@@ -48,13 +48,13 @@ test('a dismissal in the console restores a hidden post for its author', async (
   const post = await createPost(author, POST_TEXT);
   await reportThreeTimes(server, 'post', post.id);
   const page = await openApp({ member: author, path: `post/${post.id}` });
-  await page.getByText('Hidden while it is reviewed').waitFor();
+  await page.getByText('Hidden after reports').waitFor();
   const staffPage = await openApp({ member: await createStaff(server), path: 'review' });
 
   await getButton(staffPage, 'Dismiss').click();
 
   await expect(staffPage.getByText('Nothing to review')).toBeVisible();
-  await expect(page.getByText('Hidden while it is reviewed')).toBeHidden();
+  await expect(page.getByText('Hidden after reports')).toBeHidden();
 });
 
 test('a report from a chat discloses only the chosen message', async ({ server, openApp }) => {

@@ -8,6 +8,7 @@ import { useTranslation } from '../../locale';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Stack';
 import { TextInput } from '../atoms/TextInput';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useStyles } from './MessageComposer.styles';
 import { CharacterCounter } from './TextField';
 import { showErrorToast } from './toast';
@@ -25,6 +26,8 @@ interface MessageComposerProps {
   /** Disables sending, not typing. */
   isSendDisabled?: boolean;
   isOverArt?: boolean;
+/** Lets the screen close over unsent text without asking. */
+isDraftDisposable?: boolean;
   leadingActions?: ReactNode;
   /** Shown in place of the send button while the field is empty. */
   idleActions?: ReactNode;
@@ -36,8 +39,7 @@ export function MessageComposer({
   characterLimit,
   onSend,
   isSendDisabled,
-  isOverArt,
-  leadingActions,
+  isOverArt, isDraftDisposable, leadingActions,
   idleActions,
   trailingActions,
 }: MessageComposerProps): ReactElement {
@@ -48,7 +50,9 @@ export function MessageComposer({
   const characterCount = countCodePoints(text);
   const canSend = !isSendDisabled && characterCount > 0 && characterCount <= characterLimit;
 
-  async function sendDraft(): Promise<void> {
+  useDiscardGuard(!isDraftDisposable && text !== '');
+
+async function sendDraft(): Promise<void> {
     if (!canSend) return;
     setDraft('');
     try {

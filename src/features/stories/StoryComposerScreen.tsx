@@ -63,8 +63,9 @@ function StoryComposer(): ReactElement {
       ...(photo ? { payload: null, files: [photo.uri] } : { payload: { text, colorIndex } }),
     });
     setIsPublished(true);
-    if (photo) await getPlatform().files.deleteFile(photo.uri);
   });
+  // The outbox keeps its own copy, so a photo is deleted whether it is published or discarded.
+  useEffect(() => photo && (() => void getPlatform().files.deleteFile(photo.uri)), [photo]);
   useDiscardGuard(!isPublished && (text !== '' || photo !== undefined));
   useEffect(() => {
     if (isPublished) navigation.goBack();

@@ -99,6 +99,7 @@ export function RoomControls(): ReactElement {
   return (
     <MessageComposer
       isOverArt
+      isDraftDisposable
       placeholder={t(
         hasCamera && width < NARROW_WIDTH ? 'rooms.chatShort' : 'rooms.chatPlaceholder',
       )}
