@@ -6,6 +6,7 @@ import { deleteKeyring, useKeyring } from './keyring';
 export function KeysRuntime(): null {
   // Reads the keyring at the start, so that the first chat opens without waiting for it.
   useKeyring();
-  useEffect(() => registerAccountCleanup(deleteKeyring), []);
+  // Stays registered: during an account deletion, a 401 can unmount this before the cleanup starts.
+  useEffect(() => void registerAccountCleanup(deleteKeyring), []);
   return null;
 }

@@ -7,6 +7,7 @@ import { buildChat } from '../../../test/app/chatBuilders';
 import { mockRoute } from '../../../test/app/fakeServer';
 import { renderApp } from '../../../test/app/renderApp';
 import { clearAccountFromDevice } from '../../api';
+import { saveSession } from '../../store';
 import { loadKeyring } from './keyring';
 import { addFailure, getLockoutSeconds, NO_ATTEMPTS } from './restoreAttempts';
 
@@ -43,6 +44,17 @@ test('a confirmed sign-out removes the keyring', async () => {
   await act(() => clearAccountFromDevice(account.id));
 
   expect(await loadKeyring(account.id)).toEqual([]);
+});
+
+test('an account deletion removes the keyring and attachments after a 401 ended the session', async () => {
+  const { account, platform } = await renderApp(await buildChat());
+  await platform.files.saveFile(`chats/${account.id}/ciphertext`, Uint8Array.of(1));
+  await act(() => saveSession(null));
+
+  await act(() => clearAccountFromDevice(account.id));
+
+  expect(await loadKeyring(account.id)).toEqual([]);
+  expect(platform.files.savedFiles.size).toBe(0);
 });
 
 test.each([
