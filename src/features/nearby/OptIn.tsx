@@ -68,7 +68,13 @@ export function OptIn({ onChooseRegion }: { onChooseRegion: () => void }): React
           isLoading={isOptingIn}
           onPress={optIn}
         />
-        <Button label={t('nearby.browseByRegion')} tone="link" onPress={onChooseRegion} />
+        {/* The region list says "You stay hidden", which a pending opt-in would make false. */}
+        <Button
+          label={t('nearby.browseByRegion')}
+          tone="link"
+          disabled={isOptingIn}
+          onPress={onChooseRegion}
+        />
       </Column>
     </Screen>
   );

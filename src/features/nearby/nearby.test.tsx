@@ -39,3 +39,15 @@ test('opting in without a position names the cause', async () => {
 
   expect(await screen.findByText(/Your phone found no position/)).toBeOnTheScreen();
 });
+
+test('browsing by region is disabled while an opt-in waits for the position', async () => {
+  mockRoute(nearbyRoutes.getLocation, { cell: null, version: 0 });
+  const { navigate } = await renderApp();
+  getPlatform().location.getPosition.mockReturnValue(new Promise(() => {}));
+  await navigate('Nearby');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show me in Nearby' }));
+
+  await waitFor(() => expect(getPlatform().location.getPosition).toHaveBeenCalled());
+  expect(screen.getByRole('button', { name: 'Browse by region' })).toBeDisabled();
+});
