@@ -28,7 +28,13 @@ export function getAuthorizationHeaders(token = getSession()?.token): Record<str
 
 function convertToApiError(error: unknown): unknown {
   if (!isAxiosError<ErrorBody | undefined>(error)) return error;
-  const body = error.response?.data;
+  const data = error.response?.data;
+  // A download receives its JSON error as bytes.
+  const isJsonBytes =
+    data instanceof ArrayBuffer && String(error.response?.headers['content-type']).includes('json');
+  const body: ErrorBody | undefined = isJsonBytes
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data;
   // A proxy or a captive portal answers in its own format.
   return new ApiError(
     body?.code && body.code in ERROR_STATUSES ? body : { code: 'NETWORK', message: error.message },

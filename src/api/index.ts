@@ -2,7 +2,6 @@ export { randomUUID as createIdempotencyKey } from 'expo-crypto';
 
 export {
   clearAccountFromDevice,
-  refreshAccount,
   registerAccountCleanup,
   signOut,
   startSession,
@@ -29,6 +28,6 @@ export {
   useSocketEvent,
 } from './socketClient';
 export { useApiQuery } from './useApiQuery';
-export { subscribeToNetworkChange, useLiveConnection } from './useLiveConnection';
+export { useLiveConnection } from './useLiveConnection';
 export { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export { useIdempotencyKey } from './useIdempotencyKey';

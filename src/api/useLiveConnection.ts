@@ -18,7 +18,7 @@ import {
 } from './socketClient';
 
 /** Calls `listener` when the device loses, gains or switches its network. Returns the unsubscribe function. */
-export function subscribeToNetworkChange(listener: () => void): () => void {
+function subscribeToNetworkChange(listener: () => void): () => void {
   const describeNetwork = ({ type, isConnected }: NetworkState): string => `${type}/${isConnected}`;
   let network: string | undefined;
   void getNetworkStateAsync().then(state => (network ??= describeNetwork(state)));
