@@ -27,7 +27,7 @@ export * from './blocks/MessageComposer';
 export * from './blocks/Note';
 export * from './blocks/PagedList';
 export * from './blocks/QueryView';
-export * from './blocks/SceneOption';
+export * from './blocks/ScenePickers';
 export * from './blocks/Screen';
 export * from './blocks/SearchField';
 export * from './blocks/Section';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { REGIONS, type Region } from '@diwan/contract';
+import type { Region } from '@diwan/contract';
 
-import { Column, REGION_SCENES, Row, SceneOption, Text } from '../../components';
+import { Column, RegionGrid, Text } from '../../components';
 import { useTranslation } from '../../locale';
-import { useStyles } from './RegionPicker.styles';
 
 interface RegionPickerProps {
   value: Region | undefined;
@@ -15,31 +13,13 @@ interface RegionPickerProps {
 
 export function RegionPicker({ value, isInvalid, onChange }: RegionPickerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   return (
     <Column gap="xs">
       <Text variant="label" weight="bold">
         {t('auth.region')}
       </Text>
-      <Row role="radiogroup" aria-label={t('auth.region')} gap="xxs" style={styles.grid}>
-        {REGIONS.map(region => (
-          <SceneOption
-            key={region}
-            scene={REGION_SCENES[region]}
-            label={t(`common.regions.${region}`)}
-            isSelected={region === value}
-            onPress={() => onChange(region)}
-            style={styles.tile}
-          >
-            <View style={styles.scrim} />
-            <View style={styles.content}>
-              <Text variant="subheading" color="onArt">
-                {t(`common.regions.${region}`)}
-              </Text>
-            </View>
-          </SceneOption>
-        ))}
-      </Row>
+      <RegionGrid label={t('auth.region')} value={value} onChange={onChange} />
       {isInvalid && (
         <Text role="alert" variant="label" color="danger">
           {t('auth.regionRequired')}

@@ -32,7 +32,5 @@ export const useStyles = createStyles(theme => ({
   dayHeading: { paddingTop: theme.spacing.md, flexWrap: 'wrap' },
   cityGroup: { paddingTop: theme.spacing.sm },
   fact: { paddingHorizontal: theme.spacing.md, paddingVertical: theme.spacing.sm },
-  backgrounds: { flexWrap: 'wrap', marginHorizontal: -theme.spacing.xxs },
-  background: { width: '25%', aspectRatio: 1.2 },
   invalidCard: { borderColor: theme.color.danger },
 }));

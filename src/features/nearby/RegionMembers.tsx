@@ -1,22 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 
-import { nearbyRoutes, REGIONS } from '@diwan/contract';
+import { nearbyRoutes } from '@diwan/contract';
 
 import { usePagedQuery } from '../../api';
-import {
-  Column,
-  EmptyState,
-  IconButton,
-  REGION_SCENES,
-  Row,
-  SceneOption,
-  Screen,
-  Text,
-} from '../../components';
+import { Column, EmptyState, IconButton, RegionGrid, Screen, Text } from '../../components';
 import { useTranslation } from '../../locale';
 import { useOwnProfile } from '../../store';
 import { MemberList } from './MemberList';
@@ -30,23 +20,7 @@ export function RegionMembers({ onUseLocation }: { onUseLocation: () => void }):
 
   const header = (
     <Column gap="xs" style={styles.listHeader}>
-      <Row role="radiogroup" aria-label={t('nearby.browseByRegion')} style={styles.regions}>
-        {REGIONS.map(option => (
-          <SceneOption
-            key={option}
-            scene={REGION_SCENES[option]}
-            label={t(`common.regions.${option}`)}
-            isSelected={option === region}
-            onPress={() => setRegion(option)}
-            style={styles.region}
-          >
-            <View style={styles.regionScrim} />
-            <Text variant="subheading" color="onArt" style={styles.regionLabel}>
-              {t(`common.regions.${option}`)}
-            </Text>
-          </SceneOption>
-        ))}
-      </Row>
+      <RegionGrid label={t('nearby.browseByRegion')} value={region} onChange={setRegion} />
       <Text variant="label" color="textMuted">
         {t('nearby.region.hint')}
       </Text>

@@ -32,8 +32,4 @@ export const useStyles = createStyles(theme => ({
   sliderTrack: { direction: 'ltr' },
   slider: { height: theme.size.touchTarget },
   listHeader: { padding: theme.spacing.md, paddingTop: theme.spacing.xxs },
-  regions: { flexWrap: 'wrap', marginHorizontal: -theme.spacing.xxs },
-  region: { width: '50%', minHeight: 76 },
-  regionLabel: { padding: theme.spacing.sm },
-  regionScrim: { ...StyleSheet.absoluteFill, backgroundColor: theme.color.scrim },
 }));

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinearGradient } from 'expo-linear-gradient';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import type { Region, RoomMessage, UserSummary } from '@diwan/contract';
 
@@ -11,7 +10,6 @@ import {
   Column,
   EmptyState,
   ErrorState,
-  Note,
   REGION_SCENES,
   Row,
   Scene,
@@ -23,6 +21,7 @@ import { useTranslation } from '../../locale';
 import type { ScreenProps } from '../../navigation/AppFeature';
 import { useOwnProfile } from '../../store';
 import { addOpacity, useTheme } from '../../theme';
+import { SuspensionNotice } from '../memberContent';
 import { ProfileSheet } from '../people';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { MessageMenu } from './MessageMenu';
@@ -110,9 +109,7 @@ export function RegionalRoomScreen({ route }: ScreenProps<'RegionalRoom'>): Reac
         {renderMessages()}
       </View>
       {isSuspended ? (
-        <Column padding="md">
-          <Note icon={ShieldAlert} message={t('common.errors.SUSPENDED')} />
-        </Column>
+        <SuspensionNotice />
       ) : (
         <SlowModeComposer roomId={roomId} onSent={() => listRef.current?.scrollToNewest()} />
       )}

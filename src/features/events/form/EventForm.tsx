@@ -4,30 +4,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ParseKeys } from 'i18next';
 import { Controller, useForm, type FieldError } from 'react-hook-form';
 
-import {
-  EVENT_PLACE_NAME_LIMITS,
-  EVENT_TITLE_LIMITS,
-  ROOM_BACKGROUNDS,
-  type EventDetails,
-  type RoomBackground,
-} from '@diwan/contract';
+import { EVENT_PLACE_NAME_LIMITS, EVENT_TITLE_LIMITS, type EventDetails } from '@diwan/contract';
 
 import {
+  BackgroundPicker,
   Button,
-  Column,
-  Row,
-  SceneOption,
   Screen,
   showErrorToast,
-  Text,
   TextField,
   useDiscardGuard,
 } from '../../../components';
 import { translateFieldError, useTranslation } from '../../../locale';
 import { SuspensionNotice, useIsSuspended } from '../../memberContent';
-import { useStyles } from '../events.styles';
 import { CoordinatesField } from './CoordinatesField';
-import { eventFormSchema, type EventFormValues, type FieldProps } from './eventFormSchema';
+import { eventFormSchema, type EventFormValues } from './eventFormSchema';
 import { StartTimeField } from './StartTimeField';
 
 const TEXT_LIMITS = { title: EVENT_TITLE_LIMITS, placeName: EVENT_PLACE_NAME_LIMITS };
@@ -37,31 +27,6 @@ interface EventFormProps {
   submitLabel: string;
   initialValues: EventFormValues;
   onSubmit: (details: EventDetails) => Promise<void>;
-}
-
-function PictureField({ value, onChange }: FieldProps<RoomBackground>): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const label = t('events.form.picture');
-  return (
-    <Column gap="xxs">
-      <Text variant="label" weight="bold">
-        {label}
-      </Text>
-      <Row role="radiogroup" aria-label={label} style={styles.backgrounds}>
-        {ROOM_BACKGROUNDS.map(scene => (
-          <SceneOption
-            key={scene}
-            scene={scene}
-            label={t(`rooms.backgrounds.${scene}`)}
-            isSelected={scene === value}
-            onPress={() => onChange(scene)}
-            style={styles.background}
-          />
-        ))}
-      </Row>
-    </Column>
-  );
 }
 
 export function EventForm({
@@ -145,7 +110,14 @@ export function EventForm({
       <Controller
         control={control}
         name="background"
-        render={({ field }) => <PictureField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <BackgroundPicker
+            label={t('events.form.picture')}
+            aspectRatio={1.2}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
     </Screen>
   );

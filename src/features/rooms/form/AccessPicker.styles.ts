@@ -1,8 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(theme => ({
-  backgrounds: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -theme.spacing.xxs },
-  background: { width: '25%', aspectRatio: 0.7 },
   access: {
     flex: 1,
     gap: 2,

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 
-import { ROOM_BACKGROUNDS, type RoomBackground, type RoomSettings } from '@diwan/contract';
+import type { RoomSettings } from '@diwan/contract';
 
-import { Column, Icon, Pressable, Row, SceneOption, Text } from '../../../components';
+import { Column, Icon, Pressable, Row, Text } from '../../../components';
 import { useTranslation } from '../../../locale';
-import { useStyles } from './RoomForm.styles';
+import { useStyles } from './AccessPicker.styles';
 
-interface PickerProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
+interface AccessPickerProps {
+  value: RoomSettings['access'];
+  onChange: (access: RoomSettings['access']) => void;
 }
 
 const ACCESS_OPTIONS = [
@@ -20,34 +19,7 @@ const ACCESS_OPTIONS = [
   { access: 'invite', icon: Lock },
 ] as const;
 
-export function BackgroundPicker({ value, onChange }: PickerProps<RoomBackground>): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Column gap="xxs">
-      <Text variant="label" weight="bold">
-        {t('rooms.form.background')}
-      </Text>
-      <View role="radiogroup" aria-label={t('rooms.form.background')} style={styles.backgrounds}>
-        {ROOM_BACKGROUNDS.map(name => (
-          <SceneOption
-            key={name}
-            scene={name}
-            label={t(`rooms.backgrounds.${name}`)}
-            isSelected={name === value}
-            onPress={() => onChange(name)}
-            style={styles.background}
-          />
-        ))}
-      </View>
-    </Column>
-  );
-}
-
-export function AccessPicker({
-  value,
-  onChange,
-}: PickerProps<RoomSettings['access']>): ReactElement {
+export function AccessPicker({ value, onChange }: AccessPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -14,6 +14,7 @@ import {
 } from '@diwan/contract';
 
 import {
+  BackgroundPicker,
   Button,
   Screen,
   Section,
@@ -23,7 +24,7 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import { translateFieldError, useTranslation } from '../../../locale';
-import { AccessPicker, BackgroundPicker } from './RoomFormFields';
+import { AccessPicker } from './AccessPicker';
 
 const TITLE_LIMITS = { min: ROOM_TITLE_MIN_LENGTH, max: ROOM_TITLE_MAX_LENGTH };
 
@@ -81,7 +82,14 @@ export function RoomForm({
       <Controller
         control={control}
         name="background"
-        render={({ field }) => <BackgroundPicker value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <BackgroundPicker
+            label={t('rooms.form.background')}
+            aspectRatio={0.7}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}
