@@ -33,11 +33,10 @@ export async function updateAccountSettings(changes: SettingsChanges): Promise<v
 
 /**
  * Registers the removal of account data that lives outside AsyncStorage, such as keys and files.
- * Returns the function that unregisters it.
+ * It stays registered, because a 401 can end the session before an account deletion is confirmed.
  */
-export function registerAccountCleanup(handler: (userId: string) => Promise<void>): () => void {
+export function registerAccountCleanup(handler: (userId: string) => Promise<void>): void {
   cleanupHandlers.add(handler);
-  return () => void cleanupHandlers.delete(handler);
 }
 
 async function removeStoredItems(userId: string): Promise<void> {
@@ -52,7 +51,6 @@ async function removeStoredItems(userId: string): Promise<void> {
  * A step that fails, as the Keychain does on a locked iPhone, does not stop the others.
  */
 export async function clearAccountFromDevice(userId: string): Promise<void> {
-  // Ending the session unmounts the components that registered the handlers.
   const handlers = [...cleanupHandlers];
   const results = [
     ...(await Promise.allSettled([saveSession(null), switchQueryCache(null)])),

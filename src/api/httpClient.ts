@@ -20,7 +20,7 @@ interface RequestInput {
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, allowAbsoluteUrls: false });
 
 export function getAuthorizationHeaders(token = getSession()?.token): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};

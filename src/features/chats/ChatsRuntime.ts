@@ -45,8 +45,7 @@ export function ChatsRuntime(): null {
     if (isConnected) startDeletionSync(userId);
   }, [isConnected, userId]);
   useEffect(() => subscribeToBlock(() => void refetchConversations()), []);
-  // Stays registered: during an account deletion, a 401 can unmount this before the cleanup starts.
-  useEffect(() => void registerAccountCleanup(deleteAllAttachments), []);
+  useEffect(() => registerAccountCleanup(deleteAllAttachments), []);
   useEffect(() => getPlatform().voiceRecorder.deleteTemporaryFiles(), []);
   return null;
 }

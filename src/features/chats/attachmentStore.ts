@@ -24,7 +24,11 @@ function getAccountDirectory(userId: string): string {
 }
 
 function getDirectory({ userId, conversationId, messageId }: AttachmentLocation): string {
-  return `${getAccountDirectory(userId)}/${conversationId}/${messageId}`;
+  // The server supplies both ids, and a hostile one could send `..` to reach other files.
+  const [conversationName, messageName] = [conversationId, messageId].map(id =>
+    id.replace(/[^\w-]/g, '_'),
+  );
+  return `${getAccountDirectory(userId)}/${conversationName}/${messageName}`;
 }
 
 function getFilePath(location: AttachmentLocation): string {

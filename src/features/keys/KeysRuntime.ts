@@ -6,7 +6,6 @@ import { deleteKeyring, useKeyring } from './keyring';
 export function KeysRuntime(): null {
   // Reads the keyring at the start, so that the first chat opens without waiting for it.
   useKeyring();
-  // Stays registered: during an account deletion, a 401 can unmount this before the cleanup starts.
-  useEffect(() => void registerAccountCleanup(deleteKeyring), []);
+  useEffect(() => registerAccountCleanup(deleteKeyring), []);
   return null;
 }

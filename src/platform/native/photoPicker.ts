@@ -39,6 +39,9 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
       const format = TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
       photos.push(await encodePhoto(uri, format).catch(rejectUnreadablePhoto));
     }
+  } catch (error) {
+    for (const { uri } of photos) await getPlatform().files.deleteFile(uri);
+    throw error;
   } finally {
     // These are the picker's copies in the cache directory, which still have their GPS data.
     for (const { uri } of assets ?? []) await getPlatform().files.deleteFile(uri);
