@@ -26,8 +26,8 @@ interface MessageComposerProps {
   /** Disables sending, not typing. */
   isSendDisabled?: boolean;
   isOverArt?: boolean;
-/** Lets the screen close over unsent text without asking. */
-isDraftDisposable?: boolean;
+  /** Lets the screen close over unsent text without asking. */
+  isDraftDisposable?: boolean;
   leadingActions?: ReactNode;
   /** Shown in place of the send button while the field is empty. */
   idleActions?: ReactNode;
@@ -39,7 +39,9 @@ export function MessageComposer({
   characterLimit,
   onSend,
   isSendDisabled,
-  isOverArt, isDraftDisposable, leadingActions,
+  isOverArt,
+  isDraftDisposable,
+  leadingActions,
   idleActions,
   trailingActions,
 }: MessageComposerProps): ReactElement {
@@ -52,7 +54,7 @@ export function MessageComposer({
 
   useDiscardGuard(!isDraftDisposable && text !== '');
 
-async function sendDraft(): Promise<void> {
+  async function sendDraft(): Promise<void> {
     if (!canSend) return;
     setDraft('');
     try {

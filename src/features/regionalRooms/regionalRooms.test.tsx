@@ -28,6 +28,8 @@ async function openRoom({ messages = [], account = buildAccount() } = {}) {
   const listMessages = mockRoute(roomRoutes.listMessages, buildPage(messages));
   const enter = mockCommand(regionalRoomCommands.enter);
   const { navigate } = await renderApp({ account });
+  if (account.profile.status === 'suspended')
+    fireEvent.press(await screen.findByRole('button', { name: 'I understand' }));
   await navigate('RegionalRoom', { roomId, region: 'bakur' });
   await screen.findByText(messages[0]?.text ?? "It's quiet here");
   return { listMessages, enter };
