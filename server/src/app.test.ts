@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import { expect, test } from 'vitest';
 
 import { authRoutes, MAX_JSON_BODY_BYTES, userRoutes } from '@diwan/contract';
@@ -51,4 +54,15 @@ test('shutdown drops a socket in a way that makes its client reconnect', async (
   await server.startApp();
 
   expect(await disconnectReason).toBe('transport close');
+});
+
+test('shutdown closes a connection that never sent a request', async () => {
+  const connection = connect(Number(new URL(server.url).port), '127.0.0.1').resume();
+  await once(connection, 'connect');
+  await fetch(`${server.url}/health`);
+
+  await server.stopApp();
+  await server.startApp();
+
+  expect(connection.destroyed).toBe(true);
 });

@@ -13,6 +13,8 @@ import { JobRunner } from './jobs/JobRunner';
 import { Realtime } from './realtime/Realtime';
 import { SocketRouter } from './realtime/SocketRouter';
 
+const SHUTDOWN_GRACE_PERIOD_MS = 5000;
+
 export interface App extends FeatureHost {
   /** Starts the jobs and the server, and resolves to its URL. */
   listen(address: { host: string; port: number }): Promise<string>;
@@ -62,7 +64,13 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
       return fastify.listen(address);
     },
     async close() {
+      // Node would wait without limit for a connection that a client opened ahead of a request.
+      const timer = setTimeout(
+        () => fastify.server.closeAllConnections(),
+        SHUTDOWN_GRACE_PERIOD_MS,
+      );
       await fastify.close();
+      clearTimeout(timer);
       await jobs.stop();
       await dependencies.sfu.close();
       await Promise.all([pool.end(), redis?.publisher.quit(), redis?.subscriber.quit()]);
