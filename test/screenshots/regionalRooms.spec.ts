@@ -35,6 +35,7 @@ defineScreenshots('regional room without lines', async ({ server, openApp, t, ca
     member: await server.createMember({ status: 'suspended' }),
     preparePage: newPage => newPage.route('**/messages', route => void heldRoutes.push(route)),
   });
+  await getButton(page, t('safety.suspension.acknowledge')).click();
   await openRegion(page, t('common.regions.basur'));
   await page.getByText(t('common.errors.SUSPENDED')).last().waitFor();
   await capture(page, 'regional-5-loading-suspended');

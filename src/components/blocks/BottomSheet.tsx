@@ -84,7 +84,7 @@ function MountedSheet({
       const timer = setTimeout(() => reportHidden(), ANIMATION_CONFIG.duration);
       return () => clearTimeout(timer);
     }
-    sheetRef.current?.expand();
+
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -175,13 +175,17 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
 
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
+  // The library ignores `expand` while it slides out, so each opening gets a sheet of its own.
+  const [opening, setOpening] = useState({ isOpen: props.isOpen, index: 0 });
+  if (opening.isOpen !== props.isOpen)
+    setOpening({ isOpen: props.isOpen, index: opening.index + (props.isOpen ? 1 : 0) });
   if (!isMounted) return null;
 
   return (
     <Portal>
       <ThemeProvider key={portalKey} theme={theme}>
         <AccountContext value={account}>
-          <MountedSheet {...props} onHidden={() => setIsMounted(false)} />
+          <MountedSheet key={opening.index} {...props} onHidden={() => setIsMounted(false)} />
         </AccountContext>
       </ThemeProvider>
     </Portal>
